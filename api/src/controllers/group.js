@@ -1,0 +1,32 @@
+import { listQuery } from '../../../common/schemas.js';
+import { groups } from '../access/group.js';
+import { route } from '../middleware/route.js';
+import { saveGroupLists } from '../services/groups.js';
+
+export default [
+  route.get('/groups', { right: null, query: listQuery() }, ({ viewer, query }) => groups.page(viewer, query, { order: ['name'] })),
+
+  route.get('/groups/:id', { right: null }, ({ viewer, params }) => groups.get(viewer, params.id)),
+
+  route.post('/groups', { right: 'admin.cases' }, ({ viewer, body }) =>
+    groups.create(viewer, body, async (values) => {
+      const row = await groups.insert(viewer, values);
+      await saveGroupLists(viewer, row, values);
+      return row;
+    })
+  ),
+
+  route.patch('/groups/:id', { right: 'admin.cases' }, ({ viewer, params, body }) =>
+    groups.patch(viewer, params.id, body, async (row, values) => {
+      await saveGroupLists(viewer, row, values);
+      return groups.update(viewer, row, values);
+    })
+  ),
+
+  route.delete('/groups/:id', { right: 'admin.cases' }, ({ viewer, params }) =>
+    groups.destroy(viewer, params.id, async (row) => {
+      await saveGroupLists(viewer, row, { memberUserIds: [], caseIds: [] });
+      await groups.remove(viewer, row);
+    })
+  ),
+];

@@ -1,0 +1,4 @@
+import { organisationEntity } from '../../../common/entities/organisation.js';
+import { defineModel } from '../db/defineModel.js';
+
+export const Organisation = defineModel(organisationEntity, 'organisations');

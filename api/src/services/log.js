@@ -1,0 +1,29 @@
+import { MINUTE } from '../../../common/dates.js';
+import { sql } from '../db/sql.js';
+import { withCommit } from '../db/transaction.js';
+
+const SAME_VISIT_MS = 10 * MINUTE;
+
+const append = (lines) =>
+  sql`
+    INSERT INTO log (at, "userId", action, "caseId", entity, "recordId")
+    SELECT * FROM jsonb_to_recordset(${JSON.stringify(lines)})
+      AS line (at bigint, "userId" uuid, action text, "caseId" uuid, entity text, "recordId" uuid)`.run();
+
+/** Adds a line to the append-only log. It takes ids only, so no user's text can get in. */
+export const writeLog = (viewer, action, { caseId, entity, recordId } = {}) =>
+  withCommit(append, { at: Date.now(), userId: viewer?.id, action, caseId, entity, recordId });
+
+let visits = { since: Date.now(), logged: new Set() };
+
+/** Logs that a case was read, once for the many requests of one visit. */
+export const logOpened = async (viewer, caseId) => {
+  if (Date.now() - visits.since > SAME_VISIT_MS) visits = { since: Date.now(), logged: new Set() };
+  const visit = `${viewer.signInId} ${caseId}`;
+  if (visits.logged.has(visit)) return;
+  visits.logged.add(visit);
+  await writeLog(viewer, 'opened', { caseId }).catch((error) => {
+    visits.logged.delete(visit);
+    throw error;
+  });
+};

@@ -1,0 +1,69 @@
+import { fork } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+
+export const SETUP_CODE = 'code-for-tests';
+
+export const temporaryFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), 'social-work-test-'));
+
+/** An empty database: in memory, or a new one on the PostgreSQL server in TEST_DATABASE_URL. */
+export const emptyDatabase = async () => {
+  if (!process.env.TEST_DATABASE_URL) return 'memory://';
+  const url = new URL(process.env.TEST_DATABASE_URL);
+  const client = new pg.Client(url.href);
+  await client.connect();
+  url.pathname = `test_${randomUUID().replaceAll('-', '')}`;
+  await client.query(`CREATE DATABASE ${url.pathname.slice(1)}`).finally(() => client.end());
+  return url.href;
+};
+
+/**
+ * Starts the real server in its own process, outside UTC, on a free port. `settings` are its environment:
+ * `{ DATABASE_URL: '', DATA_DIR }` gives the embedded database on disk.
+ */
+export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
+  const dataDir = settings.DATA_DIR ?? temporaryFolder();
+  const databaseUrl = settings.DATABASE_URL ?? (await emptyDatabase());
+  const env = { ...process.env, TZ: 'America/New_York', PORT: '0', HOST: '127.0.0.1', SETUP_CODE, DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
+  const child = fork(path.resolve('api/test/support/serverProcess.js'), { env: { ...env, ...settings }, execArgv, silent: true });
+
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  const exited = once(child, 'close');
+  const [{ url }] = await Promise.race([once(child, 'message'), exited.then(() => Promise.reject(new Error(`The server stopped: ${output}`)))]);
+
+  const waiting = new Map();
+  child.on('message', ({ id, result, error }) => (error ? waiting.get(id).reject(new Error(error)) : waiting.get(id).resolve(result)));
+  const ask =
+    (name) =>
+    (...parameters) =>
+      new Promise((resolve, reject) => {
+        const id = randomUUID();
+        waiting.set(id, { resolve, reject });
+        child.send({ id, name, parameters });
+      });
+
+  return {
+    url,
+    dataDir,
+    databaseUrl,
+    exited,
+    pid: child.pid,
+    /** Everything that the server has printed. */
+    output: () => output,
+    sql: ask('sql'),
+    routes: ask('routes'),
+    /** Moves the server's clock to an instant; null puts it right again. Tokens run out by that clock. */
+    setClock: ask('setClock'),
+    runJob: ask('runJob'),
+    stop: async (signal = 'SIGKILL') => {
+      child.kill(signal);
+      await exited;
+      if (!settings.DATA_DIR) fs.rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+};

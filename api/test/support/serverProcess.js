@@ -1,0 +1,28 @@
+// The real server, with a channel through which a test can look behind the API.
+import { routeTable } from '../../src/app.js';
+import { sequelize } from '../../src/db/sequelize.js';
+import { startServer } from '../../src/server.js';
+
+const realNow = Date.now;
+
+const requests = {
+  sql: async (text, bind) => (await sequelize.query(text, { bind, raw: true }))[0],
+  routes: async () => (await routeTable()).map(({ method, path }) => `${method.toUpperCase()} ${path}`),
+  setClock: (instant) => {
+    const offset = instant === null ? 0 : instant - realNow();
+    Date.now = () => realNow() + offset;
+  },
+  runJob: async (name) => (await import(`../../src/jobs/${name}.js`)).run(),
+};
+
+const { url, stop } = await startServer();
+process.on('message', async ({ id, name, parameters }) => {
+  try {
+    process.send({ id, result: await requests[name](...parameters) });
+  } catch (error) {
+    process.send({ id, error: error.message });
+  }
+});
+process.once('SIGTERM', () => stop().then(() => process.exit(0)));
+process.once('disconnect', () => process.exit(1));
+process.send({ url });
