@@ -57,12 +57,12 @@ export default [
 
   route.put(
     '/cases/:id/members/:userId',
-    { right: 'admin.cases', body: z.strictObject({ until: schemas.date.nullish() }) },
+    { right: 'admin.cases', body: z.strictObject({ until: schemas.date.nullish(), approveContactEditing: z.boolean().optional() }) },
     ({ viewer, params, body }) =>
       changeStaff(viewer, params.id, async () => {
         if (body.until && body.until < viewer.today) throw badInput({ until: 'The last day must not be in the past.' });
         await requireActiveUsers([params.userId], 'userId');
-        await assign(viewer, { caseId: params.id, userId: params.userId, until: body.until });
+        await assign(viewer, { caseId: params.id, userId: params.userId, ...body });
       })
   ),
 

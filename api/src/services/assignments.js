@@ -19,11 +19,12 @@ const endWhere = async (viewer, condition) => {
 };
 
 /** Puts a user on a case, or changes the last day of their assignment. */
-export const assign = async (viewer, { caseId, userId, until = null }) => {
+export const assign = async (viewer, { caseId, userId, until = null, approveContactEditing = false }) => {
   await sql`
     INSERT INTO case_members ("caseId", "userId", until, "joinedAt") VALUES (${caseId}, ${userId}, ${until}, ${Date.now()})
     ON CONFLICT ("userId", "caseId") DO UPDATE SET until = excluded.until`.run();
   await afterChange(viewer, 'assigned', { caseId, userId });
+  await emit('assignment.made', { viewer, caseId, userId, approveContactEditing });
 };
 
 export const unassign = (viewer, { caseId, userId }) => endWhere(viewer, sql`"caseId" = ${caseId} AND "userId" = ${userId}`);
