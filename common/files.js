@@ -1,0 +1,14 @@
+import { limits } from './limits.js';
+import { can } from './rights.js';
+
+const MEGABYTE = 1024 * 1024;
+
+export const LONGEST_IMAGE_EDGE = 2000;
+
+export const FILE_TOO_LARGE = `This file is over the limit of ${limits.fileBytes / MEGABYTE} MB.`;
+
+/** "340 kB", "2.4 MB" */
+export const formatBytes = (bytes) => (bytes < 1000 * 1024 ? `${Math.ceil(bytes / 1024)} kB` : `${(bytes / MEGABYTE).toFixed(1)} MB`);
+
+/** People delete their own uploads, and the administration anyone's. */
+export const mayDeleteUpload = (user, file) => file.uploadedBy === user.id || can(user.rights, 'admin.cases', 'write');
