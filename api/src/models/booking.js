@@ -1,0 +1,4 @@
+import { bookingEntity } from '../../../common/entities/calendar.js';
+import { defineModel } from '../db/defineModel.js';
+
+export const Booking = defineModel(bookingEntity, 'bookings');

@@ -1,0 +1,4 @@
+import { resourceEntity } from '../../../common/entities/calendar.js';
+import { defineModel } from '../db/defineModel.js';
+
+export const Resource = defineModel(resourceEntity, 'resources');
