@@ -1,4 +1,5 @@
-import { isBlank } from '../../../common/text.js';
+import { randomUUID } from 'node:crypto';
+import { finalProblems } from '../../../common/entryRules.js';
 import { entries } from '../access/entry.js';
 import { requireCase, requireGroup } from '../access/membership.js';
 import { badInput, conflict } from '../errors.js';
@@ -19,16 +20,26 @@ const placeOf = async (viewer, { caseId, groupId, amendsId }) => {
   return { caseId, groupId };
 };
 
-const finalValues = (entry) => {
-  if (isBlank(entry.text) && isBlank(entry.clientWords)) throw badInput({ text: 'Text is required.' });
-  return { finalizedAt: Date.now() };
+const defaults = Object.fromEntries(
+  Object.entries(entries.entity.fields).flatMap(([key, field]) => (field.virtual ? [] : [[key, field.default ?? null]]))
+);
+
+const save = async (viewer, entry, before) => {
+  await emit('entry.saving', { viewer, entry, before });
+  if (entry.state === 'final') {
+    const problems = finalProblems(entry, Date.now());
+    if (problems) throw badInput(problems);
+    entry.finalizedAt = Date.now();
+  }
+  const row = await (before ? entries.update(viewer, before, entry) : entries.insert(viewer, entry));
+  if (row.state === 'final') await emit('entry.finalised', { viewer, row });
+  return row;
 };
 
 export const writeEntry = async (viewer, values) => {
-  const entry = { ...values, ...(await placeOf(viewer, values)), authorId: viewer.id, occurredAt: values.occurredAt ?? Date.now() };
-  const row = await entries.insert(viewer, entry.state === 'final' ? { ...entry, ...finalValues(entry) } : entry);
-  if (row.state === 'final') await emit('entry.finalised', { viewer, row });
-  return row;
+  const now = Date.now();
+  const own = { id: values.id ?? randomUUID(), authorId: viewer.id, createdAt: now, occurredAt: values.occurredAt ?? now };
+  return save(viewer, { ...defaults, ...values, ...(await placeOf(viewer, values)), ...own });
 };
 
 export const changeDraft = async (viewer, draft, sent) => {
@@ -36,9 +47,7 @@ export const changeDraft = async (viewer, draft, sent) => {
   // Listeners may refuse the change, or add to `values`.
   const values = { ...sent };
   await emit('draft.changing', { viewer, row: draft, values });
-  const row = await entries.update(viewer, draft, values.state === 'final' ? { ...values, ...finalValues({ ...draft, ...values }) } : values);
-  if (row.state === 'final') await emit('entry.finalised', { viewer, row });
-  return row;
+  return save(viewer, { ...draft, ...values, occurredAt: values.occurredAt ?? draft.occurredAt }, draft);
 };
 
 export const deleteDraft = async (viewer, draft) => {
