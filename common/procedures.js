@@ -85,3 +85,6 @@ export const formatAnswer = ({ kind }, value) => {
 /** The answered fields in the form's order, as `{ id, label, text }`. Answers that were redacted are simply absent. */
 export const listAnswers = (fields, answers) =>
   (fields ?? []).map((field) => ({ id: field.id, label: field.label, text: formatAnswer(field, answers?.[field.id]) })).filter(({ text }) => text);
+
+/** "Yes" and "7 of 10" say nothing without their question, so a search skips them. */
+export const isSearchable = ({ kind }) => kind !== 'yesNo' && kind !== 'scale';

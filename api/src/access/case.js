@@ -1,10 +1,14 @@
 import { caseEntity } from '../../../common/entities/cases.js';
 import { can } from '../../../common/rights.js';
+import { changesFrom } from '../../../common/same.js';
 import { anyOf, sql } from '../db/sql.js';
 import { Case } from '../models/case.js';
+import { numberToDial } from '../utils/phoneNumbers.js';
 import { caseActivityColumns } from './caseActivity.js';
 import { createStore } from './createStore.js';
 import { onMyCases, stillAssigned } from './membership.js';
+
+const loggedApart = ['version', 'status', 'closedAt', 'memberUserIds'];
 
 const withoutTeamFields = (row) => Object.fromEntries(Object.entries(row).filter(([key]) => !caseEntity.fields[key]?.teamOnly));
 
@@ -28,9 +32,11 @@ export const cases = createStore({
       FROM group_cases JOIN groups ON groups.id = "groupId" WHERE "caseId" = cases.id ORDER BY groups.name
     ) AS groups,
     ${caseActivityColumns(viewer)}`,
-  shape: (viewer, row) => (row.isMember ? row : withoutTeamFields(row)),
+  shape: (viewer, row) => ({ ...(row.isMember ? row : withoutTeamFields(row)), phoneToDial: numberToDial(row.phone, viewer.organisation.country) }),
   caseOf: (row) => row.id,
   event: 'case.changed',
   audience: (row) => ({ caseId: row.id, holdersOf: 'admin.cases' }),
+  // Closing and assigning have lines of their own.
+  logsUpdate: (row, before = {}) => Object.keys(changesFrom(before, row)).some((key) => !loggedApart.includes(key)),
   history: true,
 });

@@ -2,36 +2,39 @@ import * as z from 'zod';
 import { caseEntity } from '../../../common/entities/cases.js';
 import * as schemas from '../../../common/schemas.js';
 import { cases } from '../access/case.js';
-import { requireReadable, requireWritable } from '../access/checks.js';
-import { onMyCases } from '../access/membership.js';
+import { requireReadable } from '../access/checks.js';
+import { onMyCases, stillAssigned } from '../access/membership.js';
 import { allOf, sql } from '../db/sql.js';
-import { badInput } from '../errors.js';
 import { route } from '../middleware/route.js';
-import { assign, unassign } from '../services/assignments.js';
-import { changeCase, clientNameMatches, openCase } from '../services/cases.js';
+import { changeCase, openCase } from '../services/cases.js';
+import { caseMatches } from '../services/caseSearch.js';
+import { readHistory } from '../services/history.js';
 import { logOpened } from '../services/log.js';
-import { requireActiveUsers } from '../services/references.js';
 
-const caseQuery = schemas.listQuery({ q: schemas.search, status: caseEntity.fields.status.schema, groupId: schemas.id });
+const caseQuery = schemas.listQuery({ q: schemas.search, status: caseEntity.fields.status.schema, groupId: schemas.id, userId: schemas.id });
 
-const listCases = (viewer, query, where) => {
-  if (query.q) requireReadable(viewer, caseEntity, 'clientName');
-  if (query.groupId) requireReadable(viewer, caseEntity, 'groupIds');
-  const inGroup = query.groupId && sql`cases.id IN (SELECT "caseId" FROM group_cases WHERE "groupId" = ${query.groupId})`;
+const historyQuery = schemas.listQuery({ field: z.enum(Object.keys(caseEntity.fields)) });
+
+const listCases = async (viewer, query, where) => {
+  const { q, status, groupId, userId } = query;
+  if (groupId) requireReadable(viewer, caseEntity, 'groupIds');
+  if (userId) requireReadable(viewer, caseEntity, 'memberUserIds');
   return cases.page(viewer, query, {
-    filters: { status: query.status },
-    where: allOf(where, query.q && clientNameMatches(query.q), inGroup),
+    filters: { status },
+    where: allOf(
+      where,
+      q && (await caseMatches(viewer, q)),
+      groupId && sql`cases.id IN (SELECT "caseId" FROM group_cases WHERE "groupId" = ${groupId})`,
+      userId && sql`cases.id IN (SELECT "caseId" FROM case_members WHERE "userId" = ${userId} AND ${stillAssigned(viewer.today)})`
+    ),
     order: ['clientName'],
   });
 };
 
-/** Runs a change of who is on a case, as a new version of the case. */
-const changeStaff = async (viewer, caseId, change) => {
-  requireWritable(viewer, caseEntity, { memberUserIds: [] });
-  const before = await cases.find(viewer, caseId, { lock: true });
-  await change();
-  const { memberUserIds } = await cases.find(viewer, caseId);
-  return cases.presentWritten(viewer, await cases.update(viewer, before, { memberUserIds }));
+const readCase = async (viewer, id) => {
+  const found = await cases.get(viewer, id);
+  await logOpened(viewer, id);
+  return found;
 };
 
 export default [
@@ -39,34 +42,17 @@ export default [
 
   route.get('/admin/cases', { right: 'admin.cases', query: caseQuery }, ({ viewer, query }) => listCases(viewer, query)),
 
-  route.get('/cases/:id', { right: caseEntity }, async ({ viewer, params }) => {
-    const found = await cases.get(viewer, params.id);
-    await logOpened(viewer, found.id);
-    return found;
-  }),
+  route.get('/cases/:id', { right: caseEntity }, ({ viewer, params }) => readCase(viewer, params.id)),
 
-  route.get('/cases/:id/history', { right: caseEntity, query: schemas.listQuery() }, ({ viewer, params, query }) =>
-    cases.historyPage(viewer, params.id, query)
-  ),
+  route.get('/cases/:id/history', { right: caseEntity, query: historyQuery }, async ({ viewer, params, query }) => {
+    const visible = Object.entries(await readCase(viewer, params.id));
+    const wanted = visible.filter(([key]) => !query.field || key === query.field || key === 'id');
+    return readHistory(viewer, caseEntity, Object.fromEntries(wanted), query);
+  }),
 
   route.post('/cases', { right: 'admin.cases' }, ({ viewer, body }) => cases.create(viewer, body, (values) => openCase(viewer, values))),
 
   route.patch('/cases/:id', { right: caseEntity }, ({ viewer, params, body }) =>
     cases.patch(viewer, params.id, body, (row, values) => changeCase(viewer, row, values))
-  ),
-
-  route.put(
-    '/cases/:id/members/:userId',
-    { right: 'admin.cases', body: z.strictObject({ until: schemas.date.nullish(), approveContactEditing: z.boolean().optional() }) },
-    ({ viewer, params, body }) =>
-      changeStaff(viewer, params.id, async () => {
-        if (body.until && body.until < viewer.today) throw badInput({ until: 'The last day must not be in the past.' });
-        await requireActiveUsers([params.userId], 'userId');
-        await assign(viewer, { caseId: params.id, userId: params.userId, ...body });
-      })
-  ),
-
-  route.delete('/cases/:id/members/:userId', { right: 'admin.cases' }, ({ viewer, params }) =>
-    changeStaff(viewer, params.id, () => unassign(viewer, { caseId: params.id, userId: params.userId }))
   ),
 ];

@@ -1,12 +1,21 @@
-import { listQuery } from '../../../common/schemas.js';
+import * as z from 'zod';
+import * as schemas from '../../../common/schemas.js';
 import { groups } from '../access/group.js';
 import { route } from '../middleware/route.js';
-import { saveGroupLists } from '../services/groups.js';
+import { missingAssignments, saveGroupLists } from '../services/groups.js';
+
+const idList = z.preprocess((value) => (typeof value === 'string' ? value.split(',').filter(Boolean) : value), schemas.ids).optional();
 
 export default [
-  route.get('/groups', { right: null, query: listQuery() }, ({ viewer, query }) => groups.page(viewer, query, { order: ['name'] })),
+  route.get('/groups', { right: null, query: schemas.listQuery() }, ({ viewer, query }) => groups.page(viewer, query, { order: ['name'] })),
 
   route.get('/groups/:id', { right: null }, ({ viewer, params }) => groups.get(viewer, params.id)),
+
+  route.get(
+    '/groups/:id/missing-assignments',
+    { right: 'admin.cases', query: z.object({ userIds: idList, caseIds: idList }) },
+    async ({ viewer, params, query }) => missingAssignments(viewer, (await groups.find(viewer, params.id)).id, query)
+  ),
 
   route.post('/groups', { right: 'admin.cases' }, ({ viewer, body }) =>
     groups.create(viewer, body, async (values) => {

@@ -1,7 +1,11 @@
+import { MOST_ASSIGNMENTS } from '../../../common/caseForms.js';
 import { caseEntity } from '../../../common/entities/cases.js';
-import { requireWritable } from '../access/checks.js';
+import { requireReadable, requireWritable } from '../access/checks.js';
+import { stillAssigned } from '../access/membership.js';
 import { sql } from '../db/sql.js';
+import { announceCase } from './assignments.js';
 import { announce, announceRights } from './live/announce.js';
+import { writeLog } from './log.js';
 import { differences, requireActiveUsers, requireExisting } from './references.js';
 
 const link = (groupIds, caseIds) =>
@@ -17,13 +21,14 @@ export const setGroupsOfCase = async (caseId, before, after) => {
   for (const groupId of [...added, ...removed]) await announce({ event: 'group.changed', id: groupId }, { groupId, holdersOf: 'admin.cases' });
 };
 
-const setCasesOfGroup = async (groupId, before, after) => {
+const setCasesOfGroup = async (viewer, groupId, before, after) => {
   const { added, removed } = differences(before, after);
   await requireExisting('cases', added, 'caseIds', 'One of the chosen cases does not exist.');
   await link([groupId], added);
   await unlink([groupId], removed);
   for (const caseId of [...added, ...removed]) {
-    await announce({ event: 'case.changed', id: caseId, caseId }, { caseId, holdersOf: 'admin.cases', right: 'case' });
+    await writeLog(viewer, 'changed', { caseId, entity: 'case', recordId: caseId });
+    await announceCase(caseId);
   }
 };
 
@@ -40,6 +45,20 @@ export const saveGroupLists = async (viewer, group, { memberUserIds, caseIds }) 
   if (memberUserIds) await setStaffOfGroup(group.id, group.memberUserIds ?? [], memberUserIds);
   if (caseIds) {
     requireWritable(viewer, caseEntity, { groupIds: [group.id] });
-    await setCasesOfGroup(group.id, group.caseIds ?? [], caseIds);
+    await setCasesOfGroup(viewer, group.id, group.caseIds ?? [], caseIds);
   }
+};
+
+/** Which of a group's staff are not on which of its open cases. With `userIds` or `caseIds`, only the pairs that involve one of them. */
+export const missingAssignments = (viewer, groupId, { userIds = [], caseIds = [] }) => {
+  requireReadable(viewer, caseEntity, 'memberUserIds');
+  requireReadable(viewer, caseEntity, 'groupIds');
+  const involved = userIds.length || caseIds.length ? sql`(users.id = ANY(${userIds}) OR cases.id = ANY(${caseIds}))` : sql`TRUE`;
+  return sql`
+    SELECT group_cases."caseId", group_members."userId", users.name AS "userName"
+    FROM group_cases JOIN cases ON cases.id = "caseId" JOIN group_members USING ("groupId") JOIN users ON users.id = "userId"
+    WHERE "groupId" = ${groupId} AND status = 'open' AND users.active AND ${involved} AND NOT EXISTS (
+      SELECT FROM case_members WHERE "caseId" = cases.id AND "userId" = users.id AND ${stillAssigned(viewer.today)}
+    )
+    ORDER BY users.name, users.id, cases.id LIMIT ${MOST_ASSIGNMENTS}`.all();
 };

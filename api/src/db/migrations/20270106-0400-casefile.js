@@ -28,4 +28,9 @@ export const up = (execute) =>
       "createdAt" bigint NOT NULL
     );
     CREATE INDEX ON procedures (name, id);
+
+    CREATE INDEX ON log (at, id);
+    CREATE INDEX ON log ("caseId", at, id) WHERE "caseId" IS NOT NULL;
+    CREATE INDEX ON log ("userId", at, id);
+    CREATE INDEX ON log (action, at, id);
   `);

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { limits } from './limits.js';
+import * as field from './fields.js';
+import * as schemas from './schemas.js';
+
+export const MOST_ASSIGNMENTS = limits.listItems;
+
+const defineForm = (fields) => {
+  const inputs = Object.entries(fields).map(([key, { schema, required }]) => [key, required ? schema : schema.nullish()]);
+  return { fields, schema: z.strictObject(Object.fromEntries(inputs)) };
+};
+
+export const assignmentForm = defineForm({
+  until: field.date('Last day'),
+  approveContactEditing: field.boolean('May edit the contacts'),
+});
+
+export const substitutionForm = defineForm({
+  fromUserId: field.id('Absent worker', { required: true }),
+  toUserId: field.id('Substitute', { required: true }),
+  ...assignmentForm.fields,
+  actions: field.boolean('Takes over open actions'),
+  appointments: field.boolean('Joins coming appointments'),
+});
+
+export const assignmentsForm = defineForm({
+  assignments: field.json('Assignments', {
+    required: true,
+    schema: z.array(z.strictObject({ caseId: schemas.id, userId: schemas.id })).max(MOST_ASSIGNMENTS),
+  }),
+});
