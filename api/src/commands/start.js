@@ -3,7 +3,7 @@ import { needsSetup, setupCode } from '../services/setup.js';
 
 export const run = async () => {
   const { url, stop } = await startServer();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop().then(() => process.exit(0)));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop().then(() => process.exit(0)));
 
   console.log(`Social Work Documentation is running at ${url}`);
   // After the #, so that the code reaches no proxy's log.

@@ -28,13 +28,23 @@ const listenOnOwnConnection = async ({ onMessage, onGap }) => {
   let retry;
   let stopped = false;
   const connect = async () => {
-    client = new Client();
-    client.on('error', () => client.end());
-    client.once('end', () => {
-      if (!stopped) retry = setTimeout(() => connect().then(onGap, () => client.end()), RECONNECT_MS);
+    const own = new Client({ query_timeout: Math.max(config.heartbeatMs, 5000) });
+    const drop = () => own.connection.stream.destroy();
+    client = own;
+    own.on('error', drop);
+    own.once('end', () => {
+      clearInterval(heartbeat);
+      if (!stopped) retry = setTimeout(() => connect().then(onGap, () => {}), RECONNECT_MS);
     });
-    await client.connect();
-    await subscribe(client, onMessage);
+    // A connection that only listens would never learn that its line has gone dead.
+    const heartbeat = setInterval(() => own.query('SELECT 1').catch(drop), config.heartbeatMs);
+    try {
+      await own.connect();
+      await subscribe(own, onMessage);
+    } catch (error) {
+      drop();
+      throw error;
+    }
   };
   await connect();
   return () => {

@@ -1,6 +1,7 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { HOUR, MINUTE } from '../../../common/dates.js';
 import { config } from '../config.js';
+import { isLocked } from '../db/locks.js';
 import { identifier, sql } from '../db/sql.js';
 
 export const everyMs = MINUTE;
@@ -21,5 +22,6 @@ export const run = async () => {
     if (hasGrown) await sql`ANALYZE ${identifier(name)}`.run();
     await letRequestsIn();
   }
-  await sql`CHECKPOINT`.run();
+  // A checkpoint recycles the write-ahead log, which a backup may still be copying.
+  if (!(await isLocked('backup'))) await sql`CHECKPOINT`.run();
 };

@@ -10,7 +10,7 @@ const databaseRefusals = [
   [/^23(503|001)/, () => conflict('in_use', 'This is tied to other records, or refers to one that does not exist.')],
   [/^23(505|P01)/, () => conflict('duplicate', 'This clashes with a record that already exists.')],
   [/^40/, () => conflict('changed_meanwhile', 'Someone changed this at the same moment. Please try again.')],
-  [/^(53100|ENOSPC)/, () => new Refusal(507, 'disk_full', "The server's disk is full, so nothing was saved. Tell an administrator.")],
+  [/^(53100|ENOSPC|EDQUOT)/, () => new Refusal(507, 'disk_full', "The server's disk is full, so nothing was saved. Tell an administrator.")],
   [/^(08|57P|ECONN|EPIPE)/, () => unavailable('The database cannot be reached. Please try again in a moment.')],
 ];
 
@@ -19,7 +19,10 @@ const asRefusal = (error) => {
   if (error.type === 'entity.too.large') return tooLarge('The request is over the limit of 1 MB.');
   if (error.type === 'entity.parse.failed') return new Refusal(400, 'bad_input', 'The request is not a valid JSON object.');
   if (error.status >= 400 && error.status < 500) return new Refusal(error.status, 'bad_request', 'The request cannot be read.');
-  const code = error instanceof ConnectionError || /^Connection terminated/.test(error.message) ? '08000' : (error.original ?? error).code;
+  const code =
+    error instanceof ConnectionError || /^(Connection terminated|Client .* is not queryable)/.test(error.message)
+      ? '08000'
+      : (error.original ?? error).code;
   return databaseRefusals.find(([pattern]) => pattern.test(code))?.[1]();
 };
 

@@ -28,7 +28,16 @@ export const emptyDatabase = async () => {
 export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
   const dataDir = settings.DATA_DIR ?? temporaryFolder();
   const databaseUrl = settings.DATABASE_URL ?? (await emptyDatabase());
-  const env = { ...process.env, TZ: 'America/New_York', PORT: '0', HOST: '127.0.0.1', SETUP_CODE, DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
+  const env = {
+    ...process.env,
+    TZ: 'America/New_York',
+    PORT: '0',
+    HOST: '127.0.0.1',
+    SETUP_CODE,
+    BACKUP_KEEP: '0',
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+  };
   const child = fork(path.resolve('api/test/support/serverProcess.js'), { env: { ...env, ...settings }, execArgv, silent: true });
 
   let output = '';

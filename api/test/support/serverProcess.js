@@ -12,7 +12,7 @@ const requests = {
     const offset = instant === null ? 0 : instant - realNow();
     Date.now = () => realNow() + offset;
   },
-  runJob: async (name) => (await import(`../../src/jobs/${name}.js`)).run(),
+  runJob: async (name) => (await import(`../../src/jobs/${name}.js`)).run({ signal: new AbortController().signal }),
 };
 
 const { url, stop } = await startServer();

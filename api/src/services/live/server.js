@@ -1,11 +1,10 @@
 import { STATUS_CODES } from 'node:http';
 import { WebSocketServer } from 'ws';
+import { config } from '../../config.js';
 import { listen } from '../../db/notifications.js';
 import { notFound } from '../../errors.js';
 import { identify } from '../../middleware/identify.js';
 import { createHub } from './hub.js';
-
-const HEARTBEAT_MS = 20_000;
 
 // A browser cannot set headers on a socket, so it offers the subprotocols `bearer` and the token.
 const useTokenFromProtocols = ({ headers }) => {
@@ -46,10 +45,11 @@ export const serveLiveEvents = async (httpServer) => {
       else socket.ping();
       socket.isSilent = true;
     }
-  }, HEARTBEAT_MS);
+  }, config.heartbeatMs);
 
   return async () => {
     clearInterval(heartbeat);
+    server.close();
     server.clients.forEach((socket) => socket.terminate());
     await stopListening();
     await hub.idle();

@@ -1,0 +1,3 @@
+export default {
+  'GET /admin/backups': { rights: ['admin.settings'], outsider: 403, request: () => ['/admin/backups'] },
+};
