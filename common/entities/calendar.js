@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { defineEntity } from '../defineEntity.js';
 import * as field from '../fields.js';
 import * as schemas from '../schemas.js';
+import { signatureSchema } from '../signature.js';
 
 const inUse = field.boolean('In use', { default: true });
 
@@ -94,7 +95,7 @@ export const proofEntity = defineEntity('proof', {
     /** The records as they read when they were signed. */
     records: field.json('Time records', { server: true, follows: 'timeRecordIds' }),
     totalMinutes: field.integer('Total', { required: true }),
-    signature: field.json('Signature', { required: true, follows: 'signaturePath' }),
+    signature: field.json('Signature', { required: true, follows: 'signaturePath', schema: signatureSchema }),
     signaturePath: field.text('Signature', { server: true }),
     signedAt: field.instant('Signed', { server: true }),
     confirmedBy: field.id('Confirmed by', { server: true }),
