@@ -1,5 +1,6 @@
 import * as field from './fields.js';
 import { allows } from './rights.js';
+import { same } from './same.js';
 import { isBlank } from './text.js';
 
 /** Each answer as the file reports it. */
@@ -34,9 +35,13 @@ export const clientVoiceFields = {
 /** What the client is shown before answering. An answer holds for exactly this. */
 export const readBackKeys = ['text', 'clientWords', 'statements', 'clientRatings', 'agreements', 'doneActions'];
 
+/** Whether `values` change what was read back from the entry. Space around the text is not a change. */
+export const changesReadBack = (entry, values) =>
+  readBackKeys.some((key) => key in values && (key === 'text' ? entry.text?.trim() !== values.text?.trim() : !same(entry[key], values[key])));
+
 export const answerKeys = ['clientResponse', 'clientComment', 'signature'];
 
-const isFilled = (value) => (Array.isArray(value) ? value.length > 0 : !isBlank(value));
+export const isFilled = (value) => (Array.isArray(value) ? value.length > 0 : !isBlank(value));
 
 /** Whether the entry has an answer that counts. */
 export const isAnswered = (entry) => answerKeys.some((key) => isFilled(entry[key]));
@@ -44,8 +49,17 @@ export const isAnswered = (entry) => answerKeys.some((key) => isFilled(entry[key
 /** Whether anything besides the shared text was written together. */
 export const hasClientVoice = (entry) => [...readBackKeys, ...answerKeys, 'earlierAnswers'].some((key) => key !== 'text' && isFilled(entry[key]));
 
-/** The answer in a few words, also where there is none. */
+/** The same answers as the client chooses them. */
+export const spokenResponses = {
+  agreed: 'Yes, that is right',
+  partly: 'Partly',
+  disagreed: 'No, I see it differently',
+  declined: 'I would rather not say',
+};
+
+/** The answer in a few words, also where there is none. Undefined if the reader's rights hide it. */
 export const describeAnswer = (entry) => {
+  if (entry.clientResponse === undefined) return undefined;
   if (entry.clientResponse) return clientResponses[entry.clientResponse];
   return entry.earlierAnswers?.length && !isAnswered(entry) ? 'Changed after the answer, and not answered again' : 'No answer given';
 };
