@@ -8,6 +8,7 @@ export const fileEntity = defineEntity('file', {
     groupId: field.link('Group'),
     // Uploaded for an entry that is still being written, and until then its uploader's alone.
     forDraft: field.boolean('For a draft', { link: true, fixed: true }),
+    entryId: field.link('Entry that it was uploaded for', { server: true }),
     attached: field.boolean('Attached to a final entry', { link: true, server: true }),
     name: field.name('Name', { required: true, fixed: true }),
     storagePath: field.name('Content', { server: true }),

@@ -4,8 +4,10 @@ import { File } from '../models/file.js';
 import { createStore } from './createStore.js';
 import { inMyGroups, onMyCases, userName } from './membership.js';
 
-/** The files that a team's lists show. */
-export const isListed = sql`NOT files."forDraft" AND files."removedAt" IS NULL`;
+/** The files that a team's lists show. What came with an entry made in error is found only under that entry. */
+export const isListed = sql`
+  NOT files."forDraft" AND files."removedAt" IS NULL
+  AND (SELECT "enteredInError" FROM entries origin WHERE origin.id = files."entryId") IS NOT TRUE`;
 
 /** Files belong to the case's or the group's staff. What is uploaded for a draft is as private as the draft. */
 export const files = createStore({

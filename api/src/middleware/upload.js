@@ -6,6 +6,7 @@ import { FILE_TOO_LARGE } from '../../../common/files.js';
 import { limits } from '../../../common/limits.js';
 import { config } from '../config.js';
 import { badInput, tooLarge } from '../errors.js';
+import { spareBytes } from '../utils/diskSpace.js';
 import { requireStorable } from './storable.js';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -30,6 +31,8 @@ const asRefusal = (error) => {
  */
 export const withUpload = async ({ request, response }, work) => {
   if (Number(request.get('content-length')) > limits.fileBytes + FORM_OVERHEAD_BYTES) throw tooLarge(FILE_TOO_LARGE);
+  // Uploads must not take the space that the database needs to go on saving text.
+  if ((await spareBytes(config.dataDir)) < limits.fileBytes) throw Object.assign(new Error('No room for an upload.'), { code: 'ENOSPC' });
   await fs.mkdir(incomingFolder(), { recursive: true, mode: 0o700 });
   await new Promise((resolve, reject) => parseForm(request, response, (error) => (error ? reject(asRefusal(error)) : resolve())));
   if (!request.file) throw badInput({ file: 'Choose a file to upload.' });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { config } from '../config.js';
+import { isLocked } from '../db/locks.js';
 import { sql } from '../db/sql.js';
 
 const DELETIONS_PER_RUN = 200;
@@ -47,22 +48,10 @@ export const readStoredFile = (storagePath) => fs.readFile(pathOnDisk(storagePat
 /** Marks a file for deletion as part of the current transaction, so that a rollback keeps it. */
 export const discardStoredFile = (storagePath) => sql`INSERT INTO discarded_files VALUES (${storagePath}) ON CONFLICT DO NOTHING`.run();
 
-let keepers = 0;
-
-/** Puts off deletions while `work` runs, so that a backup finds every file that its records name. */
-export const whileKeepingFiles = async (work) => {
-  keepers += 1;
-  try {
-    return await work();
-  } finally {
-    keepers -= 1;
-  }
-};
-
 export const deleteDiscardedFiles = async () => {
   const discarded = await sql`SELECT "storagePath" FROM discarded_files LIMIT ${DELETIONS_PER_RUN}`.all();
-  // Checked after reading: what was discarded before a backup began is not named in it.
-  if (keepers) return;
+  // A running backup must find every file that its records name. What was discarded before it began is not among them.
+  if (discarded.length && (await isLocked('backup'))) return;
   for (const { storagePath } of discarded) {
     await deleteStoredFile(storagePath);
     await sql`DELETE FROM discarded_files WHERE "storagePath" = ${storagePath}`.run();

@@ -6,6 +6,7 @@ export const up = (execute) =>
       "caseId" uuid REFERENCES cases,
       "groupId" uuid REFERENCES groups,
       "forDraft" boolean NOT NULL DEFAULT false,
+      "entryId" uuid REFERENCES entries,
       attached boolean NOT NULL DEFAULT false,
       name text NOT NULL,
       "storagePath" text,
@@ -22,6 +23,7 @@ export const up = (execute) =>
     );
     CREATE INDEX ON files ("caseId", at, id) WHERE "caseId" IS NOT NULL;
     CREATE INDEX ON files ("groupId", at, id) WHERE "groupId" IS NOT NULL;
+    CREATE INDEX ON files ("entryId") WHERE "entryId" IS NOT NULL;
     CREATE INDEX ON files (at) WHERE "forDraft";
 
     CREATE TABLE discarded_files ("storagePath" text PRIMARY KEY);

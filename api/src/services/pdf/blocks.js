@@ -9,6 +9,9 @@ export const flatten = (blocks) => [blocks].flat(Infinity).filter(Boolean);
 /** The parts that are there, as one line: "Daily report · Anna Keller". */
 export const dotted = (...parts) => parts.filter(isPresent).map(isolated).join(' · ');
 
+/** Names as one line, in their order whatever their script. */
+export const listed = (names) => names?.map(isolated).join(', ');
+
 /** Levels 1 and 2 are in the contents. `aside` is small text at the right. */
 export const heading = (text, { level = 1, aside } = {}) => isPresent(text) && { type: 'heading', text, level, aside };
 

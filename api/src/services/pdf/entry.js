@@ -1,0 +1,51 @@
+import { daysBetween } from '../../../../common/dates.js';
+import { entryEntity } from '../../../../common/entities/entries.js';
+import { listAnswers } from '../../../../common/procedures.js';
+import { countOf } from '../../../../common/text.js';
+import { dateIn, formatInstantIn } from '../../utils/zonedTime.js';
+import { clientVoiceBlocks } from '../clientVoicePdf.js';
+import { box, dotted, facts, heading, listed, paragraph, rule } from './blocks.js';
+
+const when = (instant, viewer) => instant !== undefined && formatInstantIn(instant, viewer.organisation.timeZone);
+
+const writtenLater = ({ occurredAt, finalizedAt }, { organisation: { timeZone } }) => {
+  if (occurredAt === undefined || finalizedAt === undefined) return null;
+  const days = daysBetween(dateIn(occurredAt, timeZone), dateIn(finalizedAt, timeZone));
+  return days > 0 && `written ${countOf(days, 'day')} later`;
+};
+
+export const describeRemoval = ({ removed, removedByName }) => removed && (removedByName ? `removed by ${removedByName}` : 'removed');
+
+const attachmentName = ({ name = 'File', ...file }) => (file.removed ? `${name} (${describeRemoval(file)})` : name);
+
+const note = (label, names) => names?.length > 0 && paragraph(`${label}: ${listed(names)}`, { small: true });
+
+const contentBlocks = (entry, viewer) => [
+  paragraph(entry.text),
+  paragraph(entry.form?.name, { bold: true, keepWithNext: true }),
+  facts(listAnswers(entry.form?.fields, entry.answers).map(({ label, text }) => [label, text])),
+  clientVoiceBlocks(entry, viewer),
+  note('Present', entry.participants),
+  note('Goals', entry.goals?.map(({ title }) => title).filter(Boolean)),
+  note('Attachments', entry.attachments?.map(attachmentName)),
+];
+
+const amendmentBlock = (amendment, viewer) =>
+  box(contentBlocks(amendment, viewer), { title: dotted('Amendment', amendment.authorName, when(amendment.finalizedAt, viewer)) });
+
+/** A presented entry (see entryFeed.js) with its amendments. The team's marks show only `withMarks`. */
+export const entryBlocks = (entry, viewer, { withMarks = false } = {}) => {
+  const type = entryEntity.fields.type.choices[entry.type];
+  const tags = dotted(
+    entry.writtenTogether ? 'Written together' : entry.clientParticipated && 'Client took part',
+    withMarks && entry.significant && 'Significant',
+    withMarks && entry.notForClient && "Not for the client's copy"
+  );
+  return [
+    heading(dotted(when(entry.occurredAt, viewer), type) || 'Entry', { level: 3, aside: dotted(entry.authorName, writtenLater(entry, viewer)) }),
+    paragraph(tags, { small: true, bold: true, keepWithNext: true }),
+    contentBlocks(entry, viewer),
+    entry.amendments?.map((amendment) => amendmentBlock(amendment, viewer)),
+    rule(),
+  ];
+};
