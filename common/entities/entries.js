@@ -3,6 +3,7 @@ import { clientVoiceFields } from '../clientVoice.js';
 import { defineEntity } from '../defineEntity.js';
 import * as field from '../fields.js';
 import { limits } from '../limits.js';
+import { answersSchema } from '../procedures.js';
 import * as schemas from '../schemas.js';
 
 const oneEach = (key, item) =>
@@ -43,7 +44,7 @@ export const entryEntity = defineEntity('entry', {
     attachments: field.derived('Attachments', { follows: 'attachmentIds' }),
     procedureId: field.id('Form', { follows: 'answers' }),
     form: field.json('Form', { server: true, follows: 'answers' }),
-    answers: field.json('Form answers', { schema: z.record(schemas.id, z.json()), default: {}, perKey: true }),
+    answers: field.json('Form answers', { schema: answersSchema, default: {}, perKey: true }),
     authorId: field.id('Author', { server: true }),
     authorName: field.derived('Author', { follows: 'authorId' }),
     createdAt: field.instant('Started', { server: true }),
