@@ -1,0 +1,3 @@
+<resources>
+    <color name="green">#00756a</color>
+</resources>
