@@ -12,7 +12,18 @@ const loggedApart = ['version', 'status', 'closedAt', 'memberUserIds'];
 
 const withoutTeamFields = (row) => Object.fromEntries(Object.entries(row).filter(([key]) => !caseEntity.fields[key]?.teamOnly));
 
-const currentMembers = (viewer) => sql`case_members JOIN users ON users.id = "userId" WHERE "caseId" = cases.id AND ${stillAssigned(viewer.today)}`;
+const idsOf = (records) => records.map(({ id }) => id).sort();
+
+/** A row with its staff and groups, also as lists of ids. Those are not selected, which would look everything up twice. */
+export const withLists = (row) => {
+  const [members, groups] = [row.members ?? [], row.groups ?? []];
+  return { ...row, members, groups, memberUserIds: idsOf(members), groupIds: idsOf(groups) };
+};
+
+const shape = (viewer, row) => ({
+  ...withLists(row.isMember ? row : withoutTeamFields(row)),
+  phoneToDial: numberToDial(row.phone, viewer.organisation.country),
+});
 
 /** Members see a case. The administration sees its place in the register, and nothing that the team wrote. */
 export const cases = createStore({
@@ -21,18 +32,16 @@ export const cases = createStore({
   scope: (viewer) => anyOf(can(viewer.rights, 'admin.cases') && sql`TRUE`, onMyCases(viewer, sql`cases.id`)),
   columns: (viewer) => sql`
     ${onMyCases(viewer, sql`cases.id`)} AS "isMember",
-    ARRAY(SELECT "userId" FROM ${currentMembers(viewer)} ORDER BY 1) AS "memberUserIds",
-    ARRAY(
-      SELECT json_build_object('id', users.id, 'name', users.name, 'active', users.active, 'until', until)
-      FROM ${currentMembers(viewer)} ORDER BY users.name
+    (
+      SELECT json_agg(json_build_object('id', users.id, 'name', users.name, 'active', users.active, 'until', until) ORDER BY users.name)
+      FROM case_members JOIN users ON users.id = "userId" WHERE "caseId" = cases.id AND ${stillAssigned(viewer.today)}
     ) AS members,
-    ARRAY(SELECT "groupId" FROM group_cases WHERE "caseId" = cases.id ORDER BY 1) AS "groupIds",
-    ARRAY(
-      SELECT json_build_object('id', groups.id, 'name', groups.name)
-      FROM group_cases JOIN groups ON groups.id = "groupId" WHERE "caseId" = cases.id ORDER BY groups.name
+    (
+      SELECT json_agg(json_build_object('id', "groupId", 'name', (SELECT name FROM groups WHERE groups.id = "groupId")) ORDER BY "groupId")
+      FROM group_cases WHERE "caseId" = cases.id
     ) AS groups,
     ${caseActivityColumns(viewer)}`,
-  shape: (viewer, row) => ({ ...(row.isMember ? row : withoutTeamFields(row)), phoneToDial: numberToDial(row.phone, viewer.organisation.country) }),
+  shape,
   caseOf: (row) => row.id,
   event: 'case.changed',
   audience: (row) => ({ caseId: row.id, holdersOf: 'admin.cases' }),

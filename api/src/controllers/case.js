@@ -3,7 +3,7 @@ import { caseEntity } from '../../../common/entities/cases.js';
 import * as schemas from '../../../common/schemas.js';
 import { cases } from '../access/case.js';
 import { requireReadable } from '../access/checks.js';
-import { onMyCases, stillAssigned } from '../access/membership.js';
+import { myCaseIds, stillAssigned } from '../access/membership.js';
 import { allOf, sql } from '../db/sql.js';
 import { route } from '../middleware/route.js';
 import { changeCase, openCase } from '../services/cases.js';
@@ -31,6 +31,9 @@ const listCases = async (viewer, query, where) => {
   });
 };
 
+// As an array, so that the few cases are fetched by id instead of being looked for in the order of all names.
+const mine = (viewer) => sql`cases.id = ANY(ARRAY(${myCaseIds(viewer)}))`;
+
 const readCase = async (viewer, id) => {
   const found = await cases.get(viewer, id);
   await logOpened(viewer, id);
@@ -38,7 +41,7 @@ const readCase = async (viewer, id) => {
 };
 
 export default [
-  route.get('/cases', { right: caseEntity, query: caseQuery }, ({ viewer, query }) => listCases(viewer, query, onMyCases(viewer, sql`cases.id`))),
+  route.get('/cases', { right: caseEntity, query: caseQuery }, ({ viewer, query }) => listCases(viewer, query, mine(viewer))),
 
   route.get('/admin/cases', { right: 'admin.cases', query: caseQuery }, ({ viewer, query }) => listCases(viewer, query)),
 

@@ -1,10 +1,16 @@
 import * as z from 'zod';
 import * as schemas from '../../../common/schemas.js';
 import { groups } from '../access/group.js';
+import { conflict } from '../errors.js';
 import { route } from '../middleware/route.js';
 import { missingAssignments, saveGroupLists } from '../services/groups.js';
 
 const idList = z.preprocess((value) => (typeof value === 'string' ? value.split(',').filter(Boolean) : value), schemas.ids).optional();
+
+const explainIfInUse = (error) => {
+  if (!/^23(503|001)/.test(error.original?.code)) throw error;
+  throw conflict('in_use', 'This group has entries, files or appointments, which are kept. Take its staff and cases off it instead.');
+};
 
 export default [
   route.get('/groups', { right: null, query: schemas.listQuery() }, ({ viewer, query }) => groups.page(viewer, query, { order: ['name'] })),
@@ -35,7 +41,7 @@ export default [
   route.delete('/groups/:id', { right: 'admin.cases' }, ({ viewer, params }) =>
     groups.destroy(viewer, params.id, async (row) => {
       await saveGroupLists(viewer, row, { memberUserIds: [], caseIds: [] });
-      await groups.remove(viewer, row);
+      await groups.remove(viewer, row).catch(explainIfInUse);
     })
   ),
 ];

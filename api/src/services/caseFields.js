@@ -6,7 +6,8 @@ import { sql } from '../db/sql.js';
 import { badInput } from '../errors.js';
 
 // The one record is stored when it is first changed.
-const emptyForm = { id: '00000000-0000-4000-8000-000000000001', version: 1, fields: [] };
+export const CASE_FORM_ID = '00000000-0000-4000-8000-000000000001';
+const emptyForm = { id: CASE_FORM_ID, version: 1, fields: [] };
 
 export const readCaseForm = async () => (await sql`SELECT id, version, fields FROM case_forms`.first()) ?? emptyForm;
 

@@ -1,7 +1,7 @@
 import { caseEntity } from '../../../common/entities/cases.js';
 import { changesFrom } from '../../../common/same.js';
 import { isBlank } from '../../../common/text.js';
-import { cases } from '../access/case.js';
+import { cases, withLists } from '../access/case.js';
 import { requireRight } from '../access/checks.js';
 import { refuseIfClosed } from '../access/membership.js';
 import { forbidden } from '../errors.js';
@@ -46,7 +46,8 @@ export const openCase = async (viewer, values) => {
   return row;
 };
 
-export const changeCase = async (viewer, row, values) => {
+export const changeCase = async (viewer, found, values) => {
+  const row = withLists(found);
   if (!row.isMember) {
     requireRight(viewer, 'admin.cases', 'write');
     refuseTeamFields(values);
