@@ -3,9 +3,9 @@ import { LONGEST_IMAGE_EDGE } from '../../../common/files.js';
 import { limits } from '../../../common/limits.js';
 import { tooLarge } from '../errors.js';
 
-// Uploads reach the readers of plain pictures and no other: an SVG is a program's input, not a photo.
+// Uploads are read from disk, and reach the readers of plain pictures only. SVG is read from memory alone, for signatures that we draw.
 sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Tiff', 'Heif'].map((format) => `VipsForeignLoad${format}`) });
+sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Tiff', 'Heif', 'SvgBuffer'].map((format) => `VipsForeignLoad${format}`) });
 // The cache would keep deleted uploads open.
 sharp.cache(false);
 

@@ -3,7 +3,7 @@ import { colours, page } from './style.js';
 const LEADER_GAP = 5;
 
 /** Draws laid-out pages. `pageNumberOf(heading)` tells where a heading came to lie. */
-export const createPainter = (document, { lines, pageNumberOf }) => {
+export const createPainter = (document, { pen, lines, pageNumberOf }) => {
   const paintShape = ({ path, circle, stroke, fill, lineWidth = 1, dash }, x, y) => {
     document.save().translate(x, y).lineWidth(lineWidth).lineCap('round').lineJoin('round');
     if (dash) document.dash([dash].flat()[0], { space: [dash].flat().at(-1) });
@@ -18,9 +18,7 @@ export const createPainter = (document, { lines, pageNumberOf }) => {
   const paintMark = ({ text, style, rect, fill, shape, x, y }, top) => {
     if (rect) document.rect(rect[0], top + rect[1], rect[2], rect[3]).fill(fill);
     if (shape) paintShape(shape, x, top);
-    if (!text) return;
-    document.font(style.font).fontSize(style.size).fillColor(style.colour);
-    document.text(text, x, top + y, { lineBreak: false, baseline: 'alphabetic' });
+    if (text) pen.write(text, x, top + y, style);
   };
 
   const paintMarks = (marks, top) => marks.forEach((mark) => paintMark(mark, top));

@@ -2,9 +2,9 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { dotted, flatten, paragraph, space } from './blocks.js';
-import { fontFiles } from './fonts.js';
 import { paginate } from './paginate.js';
 import { createPainter } from './painter.js';
+import { createPen } from './pen.js';
 import { toStrips } from './strips.js';
 import { colours, page, sizes, TEXT_HEIGHT, TEXT_WIDTH } from './style.js';
 import { createTypesetter } from './typesetter.js';
@@ -18,20 +18,26 @@ const titleBlocks = ({ title, subtitle }) => [
   space(8),
 ];
 
-const render = async ({ title, subtitle, header, footer, blocks }) => {
-  const document = new PDFDocument({ size: 'A4', margin: 0, autoFirstPage: false, font: fontFiles.regular, lang: 'en', info: { Creator: header } });
-  for (const [name, file] of Object.entries(fontFiles)) document.registerFont(name, file);
-  const bytes = buffer(document);
+const headingsIn = (block) => (block.type === 'heading' && block.level < 3 ? block : (block.blocks?.flatMap(headingsIn) ?? []));
 
-  const { lines } = createTypesetter(document);
-  const all = flatten([titleBlocks({ title, subtitle }), blocks]);
-  const headings = all.flatMap((block) => block.blocks ?? block).filter(({ type, level }) => type === 'heading' && level < 3);
-  const pages = paginate(toStrips(all, { x: page.side, width: TEXT_WIDTH }, { lines, headings }), TEXT_HEIGHT);
+const layOut = (blocks, lines) => {
+  const headings = blocks.flatMap(headingsIn);
+  return paginate(toStrips(blocks, { x: page.side, width: TEXT_WIDTH }, { lines, headings }), TEXT_HEIGHT);
+};
+
+const render = async ({ title, subtitle, header, footer, versions }) => {
+  const document = new PDFDocument({ size: 'A4', margin: 0, autoFirstPage: false, font: null, lang: 'en', info: { Creator: header } });
+  const bytes = buffer(document);
+  const pen = createPen(document);
+  const { lines } = createTypesetter(pen);
+
+  const layouts = versions.map((blocks) => layOut(flatten([titleBlocks({ title, subtitle }), blocks]), lines));
+  const pages = layouts.find(({ length }) => length === 1) ?? layouts[0];
 
   const pageNumbers = new Map(
     pages.flatMap((placed, index) => placed.filter(({ strip }) => strip.anchor).map(({ strip }) => [strip.anchor, index + 1]))
   );
-  const { paintPage, paintMargin } = createPainter(document, { lines, pageNumberOf: (heading) => pageNumbers.get(heading) });
+  const { paintPage, paintMargin } = createPainter(document, { pen, lines, pageNumberOf: (heading) => pageNumbers.get(heading) });
   pages.forEach((placed, index) => {
     document.addPage();
     paintMargin(HEADER_TOP, index ? dotted(title, subtitle) : '', header);

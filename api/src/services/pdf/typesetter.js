@@ -1,4 +1,4 @@
-import LineBreaker from 'linebreak';
+import { LineBreaker } from 'linebreak';
 import { analyseDirection } from './bidi.js';
 import { printableParagraphs } from './fonts.js';
 import { colours, sizes } from './style.js';
@@ -16,9 +16,9 @@ const resolve = ({ bold, small, size = small ? sizes.small : sizes.body, colour 
   colour,
 });
 
-/** Measures text with the document's fonts, and breaks it into lines. */
-export const createTypesetter = (document) => {
-  const measure = (text, { font, size }) => document.font(font).fontSize(size).widthOfString(visible(text));
+/** Breaks text into lines. */
+export const createTypesetter = (pen) => {
+  const measure = (text, style) => pen.widthOf(visible(text), style);
 
   /** The ends of the parts of a paragraph that stay whole: words, or the letters of a word that is wider than the line. */
   const breakPoints = function* (text, style, width) {
