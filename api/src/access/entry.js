@@ -5,7 +5,7 @@ import { allows, can, redact } from '../../../common/rights.js';
 import { allOf, anyOf, sql } from '../db/sql.js';
 import { Entry } from '../models/entry.js';
 import { createStore } from './createStore.js';
-import { myCaseIds, myGroupIds, userName } from './membership.js';
+import { inMyGroups, myCaseIds, onMyCases, userName } from './membership.js';
 
 // Most entries have no attachments and no goals, so those tables are only asked when there is something to find.
 const namedParts = (entry) => sql`
@@ -45,10 +45,9 @@ const shapeParts = ({ rights }, row) => ({
 export const entries = createStore({
   entity: entryEntity,
   model: Entry,
-  // As arrays, so that a list across files is read from the indexes of those files.
   scope: (viewer) =>
     allOf(
-      anyOf(sql`entries."caseId" = ANY(ARRAY(${myCaseIds(viewer)}))`, sql`entries."groupId" = ANY(ARRAY(${myGroupIds(viewer)}))`),
+      anyOf(onMyCases(viewer, sql`entries."caseId"`), inMyGroups(viewer, sql`entries."groupId"`)),
       sql`entries.state = 'final' OR entries."authorId" = ${viewer.id}`
     ),
   columns,

@@ -74,6 +74,9 @@ const search = async (viewer, query, words) => {
   return new Page(await readEntriesByIds(viewer, ids), hits.next);
 };
 
+// The scope says the same, but in a form that cannot use the files' indexes.
+const inMyFiles = (viewer) => sql`entries."caseId" = ANY(ARRAY(${myCaseIds(viewer)})) OR entries."groupId" = ANY(ARRAY(${myGroupIds(viewer)}))`;
+
 /** A page of entries, newest first. The caller has checked that the viewer is on the case or in the group. */
 export const listEntries = (viewer, query) => {
   if (query.q?.trim()) {
@@ -82,7 +85,11 @@ export const listEntries = (viewer, query) => {
   }
   return entries.page(viewer, query, {
     filters: { caseId: query.caseId, groupId: query.groupId },
-    where: allOf(...conditionsOf(viewer, query), inPeriod(viewer, query, sql`entries."occurredAt"`)),
+    where: allOf(
+      !query.caseId && !query.groupId && inMyFiles(viewer),
+      ...conditionsOf(viewer, query),
+      inPeriod(viewer, query, sql`entries."occurredAt"`)
+    ),
     order: ['occurredAt'],
     descending: true,
   });
