@@ -57,6 +57,7 @@ export const up = (execute) =>
     CREATE INDEX ON people ("caseId");
     CREATE INDEX ON people ("sortName", id);
     CREATE INDEX ON people USING gin (keys) WITH (gin_pending_list_limit = 256);
+    CREATE INDEX ON people USING gin ((phone || ' ' || "secondPhone") gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
     CREATE TABLE contact_grants (
       id uuid PRIMARY KEY,

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import * as schemas from '../../../common/schemas.js';
+import { notices } from '../access/notice.js';
+import { sql } from '../db/sql.js';
+import { route } from '../middleware/route.js';
+
+const setPushToken = (viewer, token) => sql`UPDATE users SET "pushToken" = ${token} WHERE id = ${viewer.id}`.run();
+
+export default [
+  route.get('/notices', { right: null, query: schemas.listQuery() }, ({ viewer, query }) => notices.page(viewer, query, { descending: true })),
+
+  route.get('/notices/:id', { right: null }, ({ viewer, params }) => notices.get(viewer, params.id)),
+
+  route.put('/me/push-token', { right: null, body: z.strictObject({ token: schemas.filled(schemas.text()) }) }, ({ viewer, body }) =>
+    setPushToken(viewer, body.token)
+  ),
+
+  route.delete('/me/push-token', { right: null }, ({ viewer }) => setPushToken(viewer, null)),
+];

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { contactEntity } from '../../../../common/entities/contacts.js';
+import { importedFields } from '../../../../common/importColumns.js';
+import { contactAudience, requireContactCase } from '../../access/contact.js';
+import { contactImports } from '../../access/contactImport.js';
+import { refuseIfClosed } from '../../access/membership.js';
+import { identifier, joinSql, sql } from '../../db/sql.js';
+import { conflict } from '../../errors.js';
+import { withNameWords } from '../cases.js';
+import { requireGrants } from '../contactGrants.js';
+import { stampOf } from '../contacts.js';
+import { announce } from '../live/announce.js';
+import { writeLog } from '../log.js';
+import { indexClients, indexContacts } from '../people/peopleIndex.js';
+
+const BATCH_ROWS = 1000;
+
+const emptyContact = Object.fromEntries(importedFields.map((key) => [key, contactEntity.fields[key].default ?? null]));
+
+// Row by row through the stores, a long list would hold the database for minutes.
+const insertAll = async (table, rows, index, country) => {
+  for (let first = 0; first < rows.length; first += BATCH_ROWS) {
+    const batch = rows.slice(first, first + BATCH_ROWS);
+    const columns = joinSql(Object.keys(batch[0]).map((key) => identifier(key)));
+    await sql`
+      INSERT INTO ${identifier(table)} (${columns})
+      SELECT ${columns} FROM json_populate_recordset(NULL::${identifier(table)}, ${JSON.stringify(batch)})`.run();
+    await index(batch, country);
+  }
+};
+
+const tell = async (viewer, action, { id, newCaseIds }, caseIds) => {
+  const isNew = new Set(newCaseIds);
+  for (const caseId of caseIds) {
+    await writeLog(viewer, action, { caseId, entity: 'contactImport', recordId: id });
+    if (!isNew.has(caseId)) await announce({ event: 'contact.updated', id: null, caseId }, contactAudience({ caseId }));
+  }
+  if (!newCaseIds.length) return;
+  await announce({ event: 'contact.updated', id: null }, contactAudience({}));
+  await announce({ event: 'case.changed', id: null }, { holdersOf: 'admin.cases', right: 'case' });
+};
+
+/** Imports run one after another, so that the same file sent twice at once is still added once. */
+export const lockImports = () => sql`SELECT pg_advisory_xact_lock(hashtext('imports'))`.run();
+
+/** Stores the new rows of a plan. Gives the import, by which it can be undone. */
+export const storeImport = async (viewer, rows, caseId) => {
+  const touched = [...new Set(rows.map((row) => row.case))];
+  const made = { createdBy: viewer.id, createdAt: Date.now() };
+  const newCases = touched.filter(({ isNew }) => isNew).map(({ id, clientName, birthDate }) => withNameWords({ id, clientName, birthDate, ...made }));
+  const newCaseIds = newCases.map(({ id }) => id);
+  const caseIds = touched.map(({ id }) => id);
+
+  await insertAll('cases', newCases, indexClients, viewer.organisation.country);
+  await requireGrants(viewer, caseIds);
+  const record = await contactImports.insert(viewer, { caseId, contactCount: rows.length, caseCount: newCases.length, newCaseIds });
+  const shared = { ...made, ...stampOf(viewer), importId: record.id };
+  const contacts = rows.map((row) => ({ ...emptyContact, ...row.contact, ...shared, id: randomUUID(), caseId: row.case.id }));
+  await insertAll('contacts', contacts, indexContacts, viewer.organisation.country);
+  await tell(viewer, 'imported', record, caseIds);
+  return record;
+};
+
+const inUse = () => conflict('import_in_use', 'This import cannot be undone: some of what it made has been changed or worked with since.');
+
+const FOREIGN_KEY_VIOLATIONS = ['23503', '23001'];
+
+/** Takes back all that an import made, or nothing if any of it was touched. */
+export const undoImport = async (viewer, record) => {
+  await lockImports();
+  const { id, newCaseIds } = record;
+  const contacts = await sql`DELETE FROM contacts WHERE "importId" = ${id} RETURNING id, version, "caseId"`.all();
+  const caseIds = [...new Set(contacts.map(({ caseId }) => caseId))];
+  await requireGrants(viewer, caseIds);
+  if (record.caseId) refuseIfClosed(await requireContactCase(viewer, record.caseId));
+
+  await sql`DELETE FROM contact_grants WHERE "caseId" = ANY(${newCaseIds})`.run();
+  // Whatever was added to a case since refers to it, and so keeps it.
+  const cases = await sql`DELETE FROM cases WHERE id = ANY(${newCaseIds}) RETURNING id, version`
+    .all()
+    .catch((error) => Promise.reject(FOREIGN_KEY_VIOLATIONS.includes(error.code) ? inUse() : error));
+  const removed = [...contacts, ...cases];
+  if (removed.some(({ version }) => version > 1)) throw inUse();
+
+  await sql`DELETE FROM people WHERE id = ANY(${removed.map((row) => row.id)})`.run();
+  await contactImports.remove(viewer, record);
+  await tell(viewer, 'import undone', record, caseIds);
+};
