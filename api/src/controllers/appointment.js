@@ -31,17 +31,16 @@ const listAppointments = async (viewer, query) => {
     await requireCase(viewer, caseId);
     await logOpened(viewer, caseId);
   }
-  return appointments.page(viewer, query, {
-    filters: { groupId },
-    where: allOf(
-      from !== undefined && endsAfter(viewer, from),
-      to !== undefined && sql`appointments.start < ${to}`,
-      userId && withParticipant(userId),
-      caseId && withCase(caseId)
-    ),
-    order: ['start'],
-    replan: from === undefined || to === undefined,
-  });
+  const matches = allOf(
+    from !== undefined && endsAfter(viewer, from),
+    to !== undefined && sql`appointments.start < ${to}`,
+    userId && withParticipant(userId),
+    caseId && withCase(caseId)
+  );
+  // An open period would be read in order of time through everyone's appointments, so the viewer's are picked out first.
+  const pickedOut = sql`appointments.id = ANY(ARRAY(SELECT id FROM appointments WHERE ${allOf(appointments.scope(viewer), matches)}))`;
+  const where = from === undefined || to === undefined ? pickedOut : matches;
+  return appointments.page(viewer, query, { filters: { groupId }, where, order: ['start'] });
 };
 
 const act = async (viewer, id, action) => appointments.presentWritten(viewer, await action(await appointments.find(viewer, id, { lock: true })));

@@ -1,11 +1,22 @@
+import { DAY } from '../../../common/dates.js';
 import { bookingEntity } from '../../../common/entities/calendar.js';
+import { limits } from '../../../common/limits.js';
 import * as schemas from '../../../common/schemas.js';
 import { bookings } from '../access/booking.js';
 import { requireReadable } from '../access/checks.js';
+import { allOf, sql } from '../db/sql.js';
 import { route } from '../middleware/route.js';
 import { releaseBooking } from '../services/appointments.js';
 import { book } from '../services/bookings.js';
 import { calendarQuery, overlaps } from '../services/spans.js';
+
+// The bounds on `start` add nothing but let the list be read in order from its index.
+const touching = (from, to) =>
+  allOf(
+    overlaps('bookings', from, to),
+    from !== undefined && sql`bookings.start > ${from - limits.calendarDays * DAY}`,
+    to !== undefined && sql`bookings.start < ${to}`
+  );
 
 export default [
   route.get('/bookings', { right: bookingEntity, query: calendarQuery({ resourceId: schemas.id }) }, ({ viewer, query }) => {
@@ -14,7 +25,7 @@ export default [
     if (hasPeriod) for (const key of ['start', 'end']) requireReadable(viewer, bookingEntity, key);
     return bookings.page(viewer, query, {
       filters: { resourceId },
-      where: hasPeriod && overlaps('bookings', from, to),
+      where: hasPeriod && touching(from, to),
       order: ['start'],
       replan: true,
     });

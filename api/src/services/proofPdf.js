@@ -1,10 +1,8 @@
 import { formatDate } from '../../../common/dates.js';
-import { SIGNATURE_ASPECT, signaturePathData } from '../../../common/signature.js';
 import { formatMinutes } from '../../../common/workingTime.js';
 import { dateIn, formatInstantIn, timeIn } from '../utils/zonedTime.js';
-import { colours, dotted, drawing, facts, heading, rule, table, together } from './pdf/index.js';
-
-const SIGNATURE_WIDTH = 240;
+import { signatureBlock } from './clientVoicePdf.js';
+import { dotted, facts, heading, rule, table, together } from './pdf/index.js';
 
 // A field that the reader may not see is missing, and then prints nothing.
 const shown = (value, format) => (value === undefined || value === null ? undefined : format(value));
@@ -32,12 +30,6 @@ const recordsTable = ({ records = [], totalMinutes }, timeZone) => {
   });
 };
 
-const signatureDrawing = (strokes) =>
-  drawing({
-    height: SIGNATURE_WIDTH / SIGNATURE_ASPECT,
-    shapes: [{ path: signaturePathData(strokes, SIGNATURE_WIDTH), stroke: colours.text, lineWidth: 1.4 }],
-  });
-
 /** The document for a proof and its case, both as the viewer may see them. */
 export const proofDocument = (viewer, proof, { clientName }) => {
   const { timeZone } = viewer.organisation;
@@ -53,7 +45,7 @@ export const proofDocument = (viewer, proof, { clientName }) => {
       facts([['Total', shown(proof.totalMinutes, formatMinutes)]]),
       recordsTable(proof, timeZone),
       together([
-        proof.signature && [heading("Client's signature", { level: 3 }), signatureDrawing(proof.signature), rule()],
+        proof.signature && [heading("Client's signature", { level: 3 }), signatureBlock(proof.signature), rule()],
         facts([
           ['Signed', moment(proof.signedAt)],
           ['Confirmed', confirmation],

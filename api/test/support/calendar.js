@@ -1,11 +1,4 @@
-export const SIGNATURE = [
-  [
-    [0.1, 0.7],
-    [0.3, 0.2],
-    [0.6, 0.8],
-    [0.9, 0.3],
-  ],
-];
+import { SIGNATURE } from './together.js';
 
 /** The instant of a winter day and time in Berlin. */
 export const berlin = (date, clock) => Date.parse(`${date}T${clock}:00+01:00`);
