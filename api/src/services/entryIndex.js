@@ -11,18 +11,21 @@ import * as schemas from '../../../common/schemas.js';
 import { sql } from '../db/sql.js';
 
 // Stored sieves depend on these and on the hash below: a change needs a migration that indexes everything again.
-const SIEVE_BITS = 1024;
-const BEGINNING_LENGTHS = [1, 2, 3, 4, 6];
+const SIEVE_BITS = 2048;
+const LONGEST_BEGINNING = 7;
 
 /* eslint-disable no-bitwise */
 const sieveOf = (words) => {
   const bytes = Buffer.alloc(SIEVE_BITS / 8);
+  const set = (bit) => (bytes[bit >>> 3] |= 1 << (bit & 7));
   for (const word of words) {
     let hash = 0x811c9dc5;
-    for (let length = 1; length <= Math.min(word.length, BEGINNING_LENGTHS.at(-1)); length += 1) {
+    for (let length = 1; length <= Math.min(word.length, LONGEST_BEGINNING); length += 1) {
       hash = Math.imul(hash ^ word.charCodeAt(length - 1), 0x01000193);
-      const bit = ((hash ^ (hash >>> 15)) >>> 0) % SIEVE_BITS;
-      if (BEGINNING_LENGTHS.includes(length)) bytes[bit >>> 3] |= 1 << (bit & 7);
+      // Two bits each: with one, a rare beginning would often share its bit with "th" and let everything through.
+      const mixed = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
+      set(mixed >>> 21);
+      set((mixed >>> 10) % SIEVE_BITS);
     }
   }
   return `x${bytes.toString('hex')}`;
@@ -56,7 +59,7 @@ export const indexEntry = (entry, amendments) => {
 export const unindexEntry = (id) => sql`DELETE FROM entry_words WHERE id = ${id}`.run();
 
 /** True for every row of entry_words that matches, and for a few others. */
-export const mayMatch = (words) => sql`sieve | ${sieveOf(words)}::bit(1024) = sieve`;
+export const mayMatch = (words) => sql`sieve | ${sieveOf(words)}::bit(2048) = sieve`;
 
 const isReadableKey = ({ rights }) => {
   const answerIds = Object.keys(rights)

@@ -61,7 +61,7 @@ export const up = (execute) =>
       "fileId" uuid NOT NULL,
       "occurredAt" bigint NOT NULL,
       "createdAt" bigint NOT NULL,
-      sieve bit(1024) NOT NULL,
+      sieve bit(2048) NOT NULL,
       words jsonb NOT NULL
     );
     CREATE INDEX ON entry_words ("fileId", "occurredAt", id) INCLUDE (sieve);
