@@ -14,5 +14,4 @@ export const actions = createStore({
     (SELECT title FROM goals WHERE goals.id = actions."goalId") AS "goalTitle",
     (SELECT "clientName" FROM cases WHERE cases.id = actions."caseId") AS "clientName"`,
   event: 'action.changed',
-  history: true,
 });

@@ -3,6 +3,7 @@ import { goals } from '../access/goal.js';
 import { requireCase } from '../access/membership.js';
 import { sql } from '../db/sql.js';
 import { badInput, conflict } from '../errors.js';
+import { logOpened } from './log.js';
 import { requireExisting } from './references.js';
 
 /** Refuses goal ids, sent as the field `key`, that are not goals of this case. */
@@ -44,4 +45,18 @@ export const orderGoals = async (viewer, { caseId, ids }) => {
   if (waiting.includes(undefined)) throw badInput({ ids: 'One of the chosen goals does not belong to this case.' });
   const ordered = stored.map((goal) => (ids.includes(goal.id) ? waiting.shift() : goal));
   for (const [index, goal] of ordered.entries()) await goals.update(viewer, goal, { position: index + 1 });
+};
+
+/** Before a list: refuses a case or goal that is not the viewer's to see, and logs the visit. */
+export const openForReading = async (viewer, { caseId, goalId }) => {
+  if (caseId) await requireCase(viewer, caseId);
+  const visited = goalId ? (await goals.find(viewer, goalId)).caseId : caseId;
+  if (visited) await logOpened(viewer, visited);
+};
+
+/** One record of a store, with the visit to its case logged. */
+export const readLogged = async (store, viewer, id) => {
+  const record = await store.get(viewer, id);
+  await logOpened(viewer, record.caseId);
+  return record;
 };

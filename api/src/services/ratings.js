@@ -33,8 +33,10 @@ export const withdrawRating = async (viewer, rating) => {
   return ratings.update(viewer, rating, { withdrawnAt: Date.now() });
 };
 
+/** Withdraws the ratings that came with an entry or with its amendments. */
 export const withdrawRatingsOfEntry = async (viewer, entryId) => {
-  const rows = await sql`SELECT * FROM ratings WHERE "entryId" = ${entryId} AND "withdrawnAt" IS NULL FOR NO KEY UPDATE`.all();
+  const entryIds = sql`SELECT ${entryId}::uuid UNION ALL SELECT id FROM entries WHERE "amendsId" = ${entryId}`;
+  const rows = await sql`SELECT * FROM ratings WHERE "entryId" IN (${entryIds}) AND "withdrawnAt" IS NULL FOR NO KEY UPDATE`.all();
   for (const rating of rows) await ratings.update(viewer, rating, { withdrawnAt: Date.now() });
 };
 
@@ -47,3 +49,6 @@ export const chartPoints = (goalIds) =>
       ORDER BY at DESC, "createdAt" DESC, id DESC LIMIT ${MOST_POINTS_OF_A_GOAL}
     ) point
     ORDER BY at, "createdAt", point.id`.all();
+
+export const chartPointsOfCase = async (caseId) =>
+  chartPoints((await sql`SELECT id FROM goals WHERE "caseId" = ${caseId}`.all()).map(({ id }) => id));

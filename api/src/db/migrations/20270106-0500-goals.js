@@ -42,6 +42,7 @@ export const up = (execute) =>
     CREATE INDEX ON actions ("goalId", done) WHERE "goalId" IS NOT NULL;
     CREATE INDEX ON actions ("entryId") WHERE "entryId" IS NOT NULL;
     CREATE INDEX ON actions ("responsibleUserId", "dueDate") WHERE NOT done;
+    CREATE INDEX ON actions ("responsibleUserId", "doneAt") WHERE done;
 
     CREATE TABLE ratings (
       id uuid PRIMARY KEY,
