@@ -8,8 +8,8 @@ const preview = (content, fields, person = org.admin) => person.post('/imports/c
 const send = (content, fields, person = org.admin) => person.send('POST', '/imports/contacts', importForm(content, fields));
 const stored = async () => (await org.server.sql('SELECT (SELECT count(*) FROM cases) AS cases, (SELECT count(*) FROM contacts) AS contacts'))[0];
 
-const workbook = (sheets) => {
-  const book = XLSX.utils.book_new();
+const workbook = (sheets, { date1904 = false } = {}) => {
+  const book = { ...XLSX.utils.book_new(), Workbook: { WBProps: { date1904 } } };
   for (const [name, rows] of Object.entries(sheets)) XLSX.utils.book_append_sheet(book, XLSX.utils.aoa_to_sheet(rows), name);
   return XLSX.write(book, { type: 'buffer' });
 };
@@ -40,6 +40,13 @@ describe('a list as people save it', () => {
       'as a workbook',
       workbook({ List: [['Our contacts'], [], HEADINGS.split(','), ['Jonas Weiß', dateCell, 'Jürgen Müller', 'Teacher', 3023125101]] }),
     ],
+    ...['m/d/yy', 'General'].map((z) => [
+      `as a workbook that counts from 1904, with the date as ${z}`,
+      workbook(
+        { List: [HEADINGS.split(','), ['Jonas Weiß', { t: 'n', v: 39141, z }, 'Jürgen Müller', 'Teacher', '03023125101']] },
+        { date1904: true }
+      ),
+    ]),
   ])('%s', async (description, content) => {
     expect((await preview(content)).rows).toMatchObject([
       { clientName: 'Jonas Weiß', birthDate: '2011-03-01', name: 'Jürgen Müller', role: 'Teacher', phone: '03023125101', email: null, problems: [] },
@@ -129,7 +136,7 @@ describe('an import into one case', () => {
   const cards =
     vCard(
       'VERSION:2.1',
-      'N;CHARSET=ISO-8859-1;ENCODING=QUOTED-PRINTABLE:M=FCller;J=FC=',
+      'N;CHARSET=ISO-8859-1;ENCODING=QUOTED-PRINTABLE:M=FCller;J=FC= ',
       'rgen;;;',
       'TEL;WORK;FAX:030 3',
       'TEL;HOME:030 2',

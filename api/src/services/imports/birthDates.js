@@ -21,12 +21,12 @@ const fullYear = (year, today) => {
 };
 
 /** The dates that a cell can mean: `{ certain }`, or `{ dayFirst, monthFirst }` with the separator. One that does not exist is null. */
-const readingsOf = (cell, today) => {
+const readingsOf = (cell, today, daysLater) => {
   const dateOf = (year, month, day) =>
     schemas.date.safeParse(`${fullYear(year, today)}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`).data ?? null;
   const text = fold(cell.replace(TIME_OF_DAY, ''));
 
-  if (/^\d{5}(\.0+)?$/.test(text)) return { certain: addDays(SPREADSHEET_DAY_ZERO, Number(text)) };
+  if (/^\d{5}(\.0+)?$/.test(text)) return { certain: addDays(SPREADSHEET_DAY_ZERO, Number(text) + daysLater) };
   const yearFirst = text.match(/^(\d{4})[-./ ]+(\d\d?)[-./ ]+(\d\d?)\.?$/) ?? text.match(/^(\d{4})(\d\d)(\d\d)$/);
   if (yearFirst) return { certain: dateOf(...yearFirst.slice(1)) };
 
@@ -51,8 +51,8 @@ const settledOrder = (readings) => {
  * Reads a column of birth dates. Whether the day comes first is settled by the column, by dots, or else by `answer`.
  * Gives `{ date }` or `{ problem }` for each cell, and the question that `answer` replies to, if there is one.
  */
-export const readBirthDates = (cells, { today, answer }) => {
-  const readings = cells.map((cell) => (cell ? readingsOf(cell, today) : {}));
+export const readBirthDates = (cells, { today, daysLater = 0, answer }) => {
+  const readings = cells.map((cell) => (cell ? readingsOf(cell, today, daysLater) : {}));
   const separators = [...new Set(readings.map(({ separator }) => separator))];
   const settled = new Map(
     separators.map((separator) => {

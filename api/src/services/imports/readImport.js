@@ -72,11 +72,11 @@ const readRow = (found, country) => {
  * and `rows` of `{ place, values, problems }`. `mapping`, `dateOrder` and `sheet` are the user's corrections and answers.
  */
 export const readImport = async (bytes, { country, today, mapping: corrected, dateOrder, sheet }) => {
-  const { headings, headingCount, records, question: sheetQuestion } = await readTable(bytes, { sheet });
+  const { headings, headingCount, records, daysLater, question: sheetQuestion } = await readTable(bytes, { sheet });
   const mapping = corrected ? checkMapping(corrected, headings) : guessMapping(headings);
   const found = records.map(({ cells }) => cellsByTarget(cells, mapping));
   const birthCells = found.map(({ birthDate }) => birthDate);
-  const { dates, question: dateQuestion } = readBirthDates(birthCells, { today, answer: dateOrder });
+  const { dates, question: dateQuestion } = readBirthDates(birthCells, { today, daysLater, answer: dateOrder });
 
   const rows = records.map(({ place, cells }, index) => {
     const { values, problems } = readRow(found[index], country);

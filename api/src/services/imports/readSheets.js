@@ -1,17 +1,21 @@
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import readWorkbook from 'read-excel-file/node';
 import { limits } from '../../../../common/limits.js';
 import { badInput } from '../../errors.js';
 import { findHeadings, ROWS_ABOVE_HEADINGS } from './headings.js';
 import { isVCard, readVCards } from './vCard.js';
+import { readWorkbook } from './workbook.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // What Excel and address books write in Europe.
 const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1250', 'windows-1251', 'windows-1252', 'windows-1254'];
 const ZIP_SIGNATURE = '504b0304';
 const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
+
+// No text holds these, while every picture and PDF does.
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTER = /[\x01-\x08]/;
 
 const unreadable = (cause) => badInput({ file: `${cause} Choose a vCard, CSV or XLSX file.` });
 
@@ -34,22 +38,12 @@ const readCsv = (text) => {
   }
 };
 
-const asText = (cell) => (cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''));
-
-const readXlsx = async (bytes) => {
-  try {
-    return (await readWorkbook(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(asText)) }));
-  } catch {
-    throw unreadable('This file is damaged, or is not an Excel workbook.');
-  }
-};
-
 /** A file's tables, each `{ name, rows }` with cells of text. Its content says what it is: names and types of uploads are often wrong. */
 export const readSheets = async (bytes) => {
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === ZIP_SIGNATURE) return readXlsx(bytes);
+  if (signature === ZIP_SIGNATURE) return readWorkbook(bytes);
   if (signature === OLD_EXCEL_SIGNATURE) throw unreadable('This workbook is in the old XLS format, or has a password.');
   const text = decode(bytes);
-  if (text.includes('\0')) throw unreadable('This file is not a list of contacts.');
+  if (CONTROL_CHARACTER.test(text)) throw unreadable('This file is not a list of contacts.');
   return [isVCard(text) ? { rows: readVCards(text), isCards: true } : { rows: readCsv(text) }];
 };

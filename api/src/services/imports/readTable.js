@@ -15,7 +15,8 @@ const tidy = (cell) =>
     .replace(/[\u00A0\u202F]/g, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')
-    .replace(/^'(?=[+\d])/, '');
+    .replace(/^'(?=[+\d])/, '')
+    .replace(/^```\w*$/, '');
 
 const widthOf = (cells) => cells.findLastIndex(Boolean) + 1;
 
@@ -61,5 +62,5 @@ export const readTable = async (bytes, { sheet: answer }) => {
   const width = records.reduce((most, { cells }) => Math.max(most, widthOf(cells)), widthOf(named));
   if (width > MOST_COLUMNS) throw tooLarge(`This file is over the limit of ${MOST_COLUMNS} columns.`);
   const headings = Array.from({ length: width }, (_, column) => named[column] ?? '');
-  return { headings, records, question, headingCount: filledCount(named) > 1 ? named.length : width };
+  return { headings, records, question, daysLater: sheet.daysLater, headingCount: filledCount(named) > 1 ? named.length : width };
 };

@@ -23,7 +23,7 @@ const unfoldedLines = (card) => {
   const lines = [];
   for (const line of card.split(/\r*\n|\r/)) {
     const last = lines.at(-1) ?? '';
-    if (last.endsWith('=') && /^[^:]*QUOTED-PRINTABLE/i.test(last)) lines[lines.length - 1] = last.slice(0, -1) + line;
+    if (/^[^:]*QUOTED-PRINTABLE/i.test(last) && last.trimEnd().endsWith('=')) lines[lines.length - 1] = last.trimEnd().slice(0, -1) + line;
     else if (/^[ \t]/.test(line) && lines.length) lines[lines.length - 1] += line.slice(1);
     else lines.push(line);
   }
@@ -43,7 +43,12 @@ const propertiesOf = (card) => {
 const joined = (value, separator) =>
   [value ?? []]
     .flat(2)
-    .map((part) => part.trim().replace(/,$/, ''))
+    .map((part) =>
+      part
+        .trim()
+        .replace(/,$/, '')
+        .replace(/\\(?=[":])/g, '')
+    )
     .filter(Boolean)
     .join(separator);
 

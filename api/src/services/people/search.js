@@ -3,11 +3,11 @@ import { contactEntity } from '../../../../common/entities/contacts.js';
 import { can, canRead } from '../../../../common/rights.js';
 import { cases } from '../../access/case.js';
 import { contacts, onContactCases } from '../../access/contact.js';
-import { onMyCases } from '../../access/membership.js';
+import { myCaseIds, onMyCases } from '../../access/membership.js';
 import { Page, readPage } from '../../db/paging.js';
-import { allOf, anyOf, identifier, sql } from '../../db/sql.js';
+import { allOf, anyOf, identifier, joinSql, sql } from '../../db/sql.js';
 import { numberToDial, significantDigits } from '../../utils/phoneNumbers.js';
-import { beginningKey, beginningPattern, nearKeys, nearPatterns, spellingsIn } from './words.js';
+import { beginningKey, beginningPattern, halfPatterns, nearKeys, nearPatterns, spellingsIn } from './words.js';
 
 const PAGE_ROWS = 30;
 const MOST_WORDS = 8;
@@ -46,10 +46,13 @@ const exactWords = (words) => ({
 
 const nearWords = (words) => {
   const keysOf = (spellings) => [beginningKey(spellings[0]), ...spellings.flatMap(nearKeys)];
+  const halvesOf = (spellings) => spellings.flatMap(halfPatterns);
   const patternsOf = (spellings) => [beginningPattern(spellings[0]), ...spellings.flatMap(nearPatterns)];
   return {
+    isCostly: true,
     narrow: allOf(...words.map((spellings) => sql`keys && ${keysOf(spellings)}`)),
-    holds: (columns) => allOf(...words.map((spellings) => likeAny(columns, WORD_COLUMNS, patternsOf(spellings)))),
+    holds: (columns) =>
+      allOf(...[halvesOf, patternsOf].flatMap((patterns) => words.map((spellings) => likeAny(columns, WORD_COLUMNS, patterns(spellings))))),
   };
 };
 
@@ -69,25 +72,23 @@ const criteriaFor = (text, country) => {
   return [exact, words.some((spellings) => nearPatterns(spellings.at(-1)).length) && without(nearWords(words), exact)];
 };
 
-const readMatches = (viewer, { narrow, holds }, { kind, caseId, archived = false }, paging) => {
+const readMatches = (viewer, { narrow, holds, isCostly }, { kind, caseId, archived = false }, paging) => {
   const kinds = kindsFor(viewer).filter(({ name }) => !kind || name === kind);
   const showsNames = kinds.every(({ columns }) => columns.includes('name'));
-  return readPage(
-    {
-      select: sql`SELECT id, kind, "sortName" FROM people`,
-      where: allOf(
-        narrow,
-        caseId && sql`"caseId" = ${caseId}`,
-        archived !== null && sql`archived = ${archived}`,
-        // Repeats the scopes in a form that lets a worker's search start from their own cases.
-        !can(viewer.rights, ['admin.cases', 'admin.approvals']) && onMyCases(viewer, sql`"caseId"`),
-        anyOf(...kinds.map(({ name, scope, columns }) => allOf(sql`kind = ${name}`, scope, holds(columns))))
-      ),
-      order: showsNames ? { sortName: sql`"sortName"`, id: sql`id` } : { id: sql`id` },
-      replan: true,
-    },
-    paging
-  );
+  const order = showsNames ? { sortName: sql`"sortName"`, id: sql`id` } : { id: sql`id` };
+  const candidates = sql`
+    SELECT id, "caseId", kind, "sortName", name, role, organisation, phone, "secondPhone" FROM people
+    WHERE ${allOf(
+      narrow,
+      caseId && sql`"caseId" = ${caseId}`,
+      archived !== null && sql`archived = ${archived}`,
+      // Repeats the scopes in a form that lets a worker's search start from their own cases.
+      !can(viewer.rights, ['admin.cases', 'admin.approvals']) && sql`"caseId" = ANY(ARRAY(${myCaseIds(viewer)}))`
+    )}`;
+  // OFFSET 0 makes the database sort first, and then try a costly criterion only until the page is full.
+  const source = isCostly ? sql`${candidates} ORDER BY ${joinSql(Object.values(order))} OFFSET 0` : candidates;
+  const where = anyOf(...kinds.map(({ name, scope, columns }) => allOf(sql`kind = ${name}`, scope, holds(columns))));
+  return readPage({ select: sql`SELECT id, kind, "sortName" FROM (${source}) people`, where, order, replan: true }, paging);
 };
 
 const findMatches = async (viewer, { q = '', limit = PAGE_ROWS, cursor = '', ...filters }) => {

@@ -50,5 +50,12 @@ export const nearPatterns = (word) => {
   return unique(variants.map((variant) => beginningPattern(variant.join('') + ending)));
 };
 
+/** One error leaves the first or the second half of a word intact, which is much quicker to check than nearPatterns. */
+export const halfPatterns = (word) => {
+  const letters = [...word];
+  const middle = Math.floor(letters.length / 2);
+  return [beginningPattern(letters.slice(0, middle).join('')), `%${letters.slice(middle + 1).join('')}%`];
+};
+
 /** The same for "Brandt, Mila" and "mila brandt". */
 export const nameKey = (name) => foldedWords(name).sort().join(' ') || name;
