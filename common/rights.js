@@ -46,14 +46,20 @@ export const canRemove = (rights, entity) => entity.rightFields.every((key) => c
 const readableKeysOf = (rights, entity, values) =>
   Object.fromEntries(Object.entries(values).filter(([key]) => allows(rights, `${entity.name}.${key}`, 'read')));
 
+// A list asks the same of every row.
+const readableByRights = new WeakMap();
+const readableFields = (rights, entity) => {
+  if (!readableByRights.has(rights)) readableByRights.set(rights, {});
+  const byEntity = readableByRights.get(rights);
+  return (byEntity[entity.name] ??= Object.entries(entity.fields).filter(([key, field]) => !field.secret && canRead(rights, entity, key)));
+};
+
 /** The part of a record that these rights may see. Whatever the field table does not list is left out too. */
 export const redact = (rights, entity, record) => {
   const visible = { id: record.id, version: record.version };
-  for (const key in entity.fields) {
-    const field = entity.fields[key];
+  for (const [key, field] of readableFields(rights, entity)) {
     const value = record[key];
-    if (value === undefined || field.secret || !canRead(rights, entity, key)) continue;
-    visible[key] = field.perKey && value ? readableKeysOf(rights, entity, value) : value;
+    if (value !== undefined) visible[key] = field.perKey && value ? readableKeysOf(rights, entity, value) : value;
   }
   return visible;
 };

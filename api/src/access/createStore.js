@@ -1,4 +1,6 @@
 import { changesFrom } from '../../../common/same.js';
+import { prepareInsert } from '../db/prepareInsert.js';
+import { identifier, sql } from '../db/sql.js';
 import { conflict } from '../errors.js';
 import { readHistory, recordChanges } from '../services/history.js';
 import { announce } from '../services/live/announce.js';
@@ -17,17 +19,18 @@ const mergeKeys = (stored, sent) => Object.fromEntries(Object.entries({ ...store
  *   shape(viewer, row)   hides what depends on the row and not on rights
  *   event, audience(row) the live event of a write, and who gets it (see announce.js); by default the case's staff
  *   caseOf(row)          the case under which a write is logged
- *   logsUpdate(row)      false for updates that would flood the log
+ *   logsUpdate(row, before)  false for updates that would flood the log
  *   history              true keeps each field's earlier values
  */
 export const createStore = (policy) => {
   const { entity, model, event, history, logsUpdate = () => true } = policy;
   const { caseOf = (row) => row.caseId, audience = (row) => ({ caseId: caseOf(row) }) } = policy;
   const reader = createReader(policy);
+  const insertRow = prepareInsert(model);
 
   const afterWrite = async (viewer, action, row, before) => {
     const caseId = caseOf(row) ?? undefined;
-    if (action !== 'changed' || logsUpdate(row)) await writeLog(viewer, action, { caseId, entity: entity.name, recordId: row.id });
+    if (action !== 'changed' || logsUpdate(row, before)) await writeLog(viewer, action, { caseId, entity: entity.name, recordId: row.id });
     if (event) await announce({ event, id: row.id, caseId }, { right: entity.name, ...audience(row) });
     await emit(`${entity.name}.${action}`, { viewer, row, before });
     return row;
@@ -35,8 +38,7 @@ export const createStore = (policy) => {
 
   // insert, update and remove trust their caller to have checked. `viewer` is null for the server's own work.
   const insert = async (viewer, values) => {
-    const created = await model.create({ ...values, createdBy: viewer?.id }, { validate: false, hooks: false });
-    return afterWrite(viewer, 'created', created.dataValues);
+    return afterWrite(viewer, 'created', await insertRow({ ...values, createdBy: viewer?.id }));
   };
 
   /** `row` must have been read with a lock. */
@@ -66,7 +68,7 @@ export const createStore = (policy) => {
 
   /** The answer to a create that was already carried out, if it was. */
   const findRepeated = async (viewer, id) => {
-    const stored = id && (await model.findByPk(id, { attributes: ['createdBy'], raw: true }));
+    const stored = id && (await sql`SELECT "createdBy" FROM ${identifier(model.tableName)} WHERE id = ${id}`.first());
     if (!stored) return null;
     if (stored.createdBy !== viewer.id) throw conflict('id_taken', 'This id is already in use.');
     return reader.get(viewer, id);

@@ -8,10 +8,10 @@ export const myCaseIds = (viewer) => sql`SELECT "caseId" FROM case_members WHERE
 
 export const myGroupIds = (viewer) => sql`SELECT "groupId" FROM group_members WHERE "userId" = ${viewer.id}`;
 
-/** The scope "cases I am on", for a column that holds a case's id. */
-export const onMyCases = (viewer, column) => sql`${column} IN (${myCaseIds(viewer)})`;
+/** The scope "cases I am on", for a column that holds a case's id. As an array it is read once, and the plan starts from it. */
+export const onMyCases = (viewer, column) => sql`${column} = ANY(ARRAY(${myCaseIds(viewer)}))`;
 
-export const inMyGroups = (viewer, column) => sql`${column} IN (${myGroupIds(viewer)})`;
+export const inMyGroups = (viewer, column) => sql`${column} = ANY(ARRAY(${myGroupIds(viewer)}))`;
 
 export const refuseIfClosed = ({ status }) => {
   if (status === 'closed') throw conflict('case_closed', 'This case is closed. Reopen it to make changes.');

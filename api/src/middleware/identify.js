@@ -1,4 +1,5 @@
 import { ExtractJwt, Strategy } from 'passport-jwt';
+import { HOUR } from '../../../common/dates.js';
 import { forbidden, notSignedIn } from '../errors.js';
 import { loadViewer } from '../services/signIns.js';
 import { tokenKey } from '../services/tokens.js';
@@ -20,13 +21,13 @@ const claimsOf = (request) =>
     Object.assign(Object.create(bearerToken), { success: resolve, fail: () => resolve(null), error: reject }).authenticate(request);
   });
 
-/** Who may call a route. */
+/** Who may call a route. `graceMs` is how long after its end a limited token still counts: a tablet may sleep during a visit. */
 const callers = {
   staff: { staff: true },
   'staff, before a password change': { staff: true, firstPassword: true },
-  'any token': { staff: true, firstPassword: true, limited: true },
+  'any token': { staff: true, firstPassword: true, limited: true, graceMs: 3 * HOUR },
   limited: { limited: true },
-  'limited, even expired': { limited: true, expired: true },
+  'limited, even expired': { limited: true, graceMs: Infinity },
 };
 
 export const identify = async (request, who) => {
@@ -34,7 +35,7 @@ export const identify = async (request, who) => {
   const claims = await claimsOf(request);
   const viewer = claims && (await loadViewer(claims.sid));
   if (!viewer) throw notSignedIn();
-  if (claims.exp * 1000 <= Date.now() && !(accepts.expired && viewer.limitedTo)) {
+  if (claims.exp * 1000 + (viewer.limitedTo ? (accepts.graceMs ?? 0) : 0) <= Date.now()) {
     throw notSignedIn('Your sign-in has run out. Please enter your password.', 'token_expired');
   }
   if (viewer.limitedTo && !accepts.limited) throw forbidden('This device is locked. Please hand it back.', 'limited_token');

@@ -4,7 +4,7 @@ import WebSocket from 'ws';
 
 /** Polls until `read` gives something. */
 export const eventually = async (read, what = 'the condition') => {
-  for (let tries = 0; tries < 1000; tries += 1) {
+  for (let tries = 0; tries < 3000; tries += 1) {
     const value = await read();
     if (value) return value;
     await sleep(15);

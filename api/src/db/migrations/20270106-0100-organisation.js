@@ -66,8 +66,6 @@ export const up = (execute) =>
       entity text,
       "recordId" uuid
     );
-    CREATE INDEX ON log ("caseId", id);
-    CREATE INDEX ON log ("userId", id);
     CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON log EXECUTE FUNCTION refuse_change();
 
     CREATE TABLE changes (

@@ -1,0 +1,44 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { limits } from '../../../common/limits.js';
+import { api } from '../services/api';
+
+export const isRefusal = (error) => error?.status === 403 || error?.status === 404;
+
+// Options: `events` that refetch it, narrowed to `caseId`; `keepPrevious` shows the last answer while the parameters change; `enabled`.
+const queryOptions = (kind, path, params, { events = [], caseId = params?.caseId, keepPrevious, ...options } = {}) => ({
+  queryKey: [path, kind, params],
+  meta: { events, caseId },
+  placeholderData: keepPrevious ? keepPreviousData : undefined,
+  ...options,
+});
+
+// react-query keeps the last data when a refetch fails. That is right offline, and wrong once access has ended.
+const resultOf = (query) => ({ data: isRefusal(query.error) ? undefined : query.data, error: query.error, refetch: query.refetch });
+
+/** One answer of the API. */
+export const useData = (path, params, options) =>
+  resultOf(useQuery({ ...queryOptions('data', path, params, options), queryFn: () => api.get(path, params) }));
+
+const rowsOf = ({ pages }) => pages.flatMap((page) => page.data);
+
+/** A list that grows page by page: `data` is the rows so far. */
+export const usePages = (path, params, options) => {
+  const query = useInfiniteQuery({
+    ...queryOptions('pages', path, params, options),
+    queryFn: ({ pageParam }) => api.page(path, { ...params, cursor: pageParam }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.next,
+    select: rowsOf,
+  });
+  const { hasNextPage, fetchNextPage } = query;
+  return { ...resultOf(query), hasMore: hasNextPage, loadMore: () => hasNextPage && fetchNextPage({ cancelRefetch: false }) };
+};
+
+export const fetchAllRows = async (path, params, cursor) => {
+  const { data, next } = await api.page(path, { ...params, limit: limits.pageRows, cursor });
+  return next ? [...data, ...(await fetchAllRows(path, params, next))] : data;
+};
+
+/** Every row of a list that is short by its nature. */
+export const useAllRows = (path, params, options) =>
+  resultOf(useQuery({ ...queryOptions('all', path, params, options), queryFn: () => fetchAllRows(path, params) }));

@@ -1,0 +1,24 @@
+import { passwordForm } from '../../../../common/accountForms.js';
+import { limits } from '../../../../common/limits.js';
+import Field from '../../components/forms/Field';
+import Form from '../../components/forms/Form';
+import FormProblem from '../../components/forms/FormProblem';
+import SubmitButton from '../../components/forms/SubmitButton';
+import { changePassword } from '../../queries/account';
+
+const PasswordForm = ({ onChanged }) => (
+  <Form
+    {...passwordForm}
+    initialValues={{ currentPassword: '', newPassword: '' }}
+    onSubmit={(passwords) => changePassword(passwords).then(onChanged)}
+  >
+    <>
+      <Field name="currentPassword" autoComplete="current-password" autoFocus />
+      <Field name="newPassword" submits hint={`At least ${limits.shortestPassword} characters. A few words make a good one.`} />
+      <FormProblem />
+      <SubmitButton label="Change password" />
+    </>
+  </Form>
+);
+
+export default PasswordForm;

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { can } from '../../../../common/rights.js';
+import { matchesWords } from '../../../../common/text.js';
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import Empty from '../../components/Empty';
+import SearchInput from '../../components/inputs/SearchInput';
+import ListRow from '../../components/ListRow';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import Tag from '../../components/Tag';
+import { users } from '../../queries/users';
+import { useRights } from '../../services/signInState';
+import { READABLE_WIDTH } from '../../utils/theme';
+
+const UsersList = ({ navigation }) => {
+  const [search, setSearch] = useState('');
+  const query = users.useAll();
+  const mayAdd = can(useRights(), 'admin.users', 'write');
+
+  return (
+    <Screen
+      title="Users"
+      scroll={false}
+      header={<SearchInput label="Search users" value={search} onChange={setSearch} style={{ maxWidth: READABLE_WIDTH }} />}
+      add={mayAdd && { label: 'New user', onPress: () => navigation.navigate('UserForm') }}
+    >
+      <PagedList
+        query={query}
+        rows={query.data?.filter(({ name, email }) => matchesWords(`${name} ${email ?? ''}`, search))}
+        empty={<Empty message="No user matches." />}
+        renderRow={(user) => (
+          <Card rows>
+            <ListRow
+              bold
+              left={<Avatar name={user.name} />}
+              title={user.name}
+              subtitle={user.email}
+              right={user.active ? null : <Tag tone="grey" label="Deactivated" />}
+              onPress={() => navigation.navigate('UserForm', { userId: user.id })}
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+};
+
+export default UsersList;

@@ -1,0 +1,3 @@
+const AppointmentsOnHome = () => null;
+
+export default AppointmentsOnHome;

@@ -1,0 +1,3 @@
+const CaseCalendar = () => null;
+
+export default CaseCalendar;

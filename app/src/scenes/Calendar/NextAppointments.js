@@ -1,0 +1,3 @@
+const NextAppointments = () => null;
+
+export default NextAppointments;

@@ -1,0 +1,3 @@
+const CaseResults = () => null;
+
+export default CaseResults;

@@ -1,0 +1,3 @@
+const CasesOnHome = () => null;
+
+export default CasesOnHome;

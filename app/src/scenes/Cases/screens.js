@@ -1,0 +1,3 @@
+import Screen from '../../components/Screen';
+
+export default { Cases: { component: () => <Screen title="Cases" />, path: 'cases' } };

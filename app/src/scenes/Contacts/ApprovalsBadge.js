@@ -1,0 +1,3 @@
+const ApprovalsBadge = () => null;
+
+export default ApprovalsBadge;

@@ -1,0 +1,3 @@
+const CallClientButton = () => null;
+
+export default CallClientButton;

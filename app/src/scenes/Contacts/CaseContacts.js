@@ -1,0 +1,3 @@
+const CaseContacts = () => null;
+
+export default CaseContacts;

@@ -1,0 +1,3 @@
+const KeyContacts = () => null;
+
+export default KeyContacts;

@@ -1,0 +1,3 @@
+const PeopleResults = () => null;
+
+export default PeopleResults;

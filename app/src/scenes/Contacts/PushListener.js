@@ -1,0 +1,3 @@
+const PushListener = () => null;
+
+export default PushListener;

@@ -1,0 +1,3 @@
+const CaseDocumentation = () => null;
+
+export default CaseDocumentation;

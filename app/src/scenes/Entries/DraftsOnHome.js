@@ -1,0 +1,3 @@
+const DraftsOnHome = () => null;
+
+export default DraftsOnHome;

@@ -1,0 +1,3 @@
+const EntryCard = () => null;
+
+export default EntryCard;

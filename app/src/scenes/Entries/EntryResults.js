@@ -1,0 +1,3 @@
+const EntryResults = () => null;
+
+export default EntryResults;

@@ -1,0 +1,3 @@
+const GroupsOnHome = () => null;
+
+export default GroupsOnHome;

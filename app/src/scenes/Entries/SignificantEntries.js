@@ -1,0 +1,3 @@
+const SignificantEntries = () => null;
+
+export default SignificantEntries;

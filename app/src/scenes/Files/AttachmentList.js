@@ -1,0 +1,3 @@
+const AttachmentList = () => null;
+
+export default AttachmentList;

@@ -1,0 +1,3 @@
+const EntryAttachments = () => null;
+
+export default EntryAttachments;

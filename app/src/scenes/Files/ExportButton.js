@@ -1,0 +1,3 @@
+const ExportButton = () => null;
+
+export default ExportButton;

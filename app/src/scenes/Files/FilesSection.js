@@ -1,0 +1,3 @@
+const FilesSection = () => null;
+
+export default FilesSection;

@@ -1,0 +1,3 @@
+const CaseDevelopments = () => null;
+
+export default CaseDevelopments;

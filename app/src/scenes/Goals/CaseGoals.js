@@ -1,0 +1,3 @@
+const CaseGoals = () => null;
+
+export default CaseGoals;

@@ -1,0 +1,3 @@
+const EntryGoals = () => null;
+
+export default EntryGoals;

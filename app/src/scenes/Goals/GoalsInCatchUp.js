@@ -1,0 +1,3 @@
+const GoalsInCatchUp = () => null;
+
+export default GoalsInCatchUp;

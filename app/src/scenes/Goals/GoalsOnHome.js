@@ -1,0 +1,3 @@
+const GoalsOnHome = () => null;
+
+export default GoalsOnHome;

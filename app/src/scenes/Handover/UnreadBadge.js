@@ -1,0 +1,3 @@
+const UnreadBadge = () => null;
+
+export default UnreadBadge;

@@ -1,0 +1,3 @@
+import Screen from '../../components/Screen';
+
+export default { Handover: { component: () => <Screen title="Handover" />, path: 'handover' } };

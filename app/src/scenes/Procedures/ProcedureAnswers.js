@@ -1,0 +1,3 @@
+const ProcedureAnswers = () => null;
+
+export default ProcedureAnswers;

@@ -1,0 +1,3 @@
+const ProcedureForm = () => null;
+
+export default ProcedureForm;

@@ -1,0 +1,3 @@
+import Screen from '../../components/Screen';
+
+export default { Resources: { component: () => <Screen title="Resources" />, path: 'resources' } };

@@ -1,0 +1,3 @@
+const ClientVoice = () => null;
+
+export default ClientVoice;

@@ -1,0 +1,3 @@
+const HandedOver = () => null;
+
+export default HandedOver;

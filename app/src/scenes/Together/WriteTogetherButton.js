@@ -1,0 +1,3 @@
+const WriteTogetherButton = () => null;
+
+export default WriteTogetherButton;

@@ -1,0 +1,1 @@
+export const openSocket = (url, token) => new WebSocket(url, [], { headers: { Authorization: `Bearer ${token}` } });
