@@ -21,9 +21,10 @@ export const requirePlace = async (viewer, { caseId, groupId, forDraft }, { chan
 // A form carries text only.
 const formValues = (file, { forDraft, ...fields }) => ({ name: file.name, ...fields, forDraft: { true: true, false: false }[forDraft] ?? forDraft });
 
-export const uploadFile = async (viewer, { file, fields }) => {
-  const sent = formValues(file, fields);
-  const values = parseInput(fileEntity.createSchema, sent, fileEntity.fields);
+export const uploadFile = async (viewer, { file, fields: { size, ...fields } }) => {
+  // A phone that cannot read the chosen file sends an empty one in its place.
+  if (size !== undefined && Number(size) !== file.size) throw badInput({ file: 'The file did not arrive whole. Please choose it again.' });
+  const values = parseInput(fileEntity.createSchema, formValues(file, fields), fileEntity.fields);
   requireWritable(viewer, fileEntity, { name: values.name, storagePath: null });
   const repeated = await files.findRepeated(viewer, values.id);
   if (repeated) return repeated;

@@ -10,4 +10,8 @@ export default {
   'GET /files/:id/content': forTheTeam(['file.storagePath'], async (world) => [`/files/${await addFile(world)}/content`]),
   'POST /files': forTheTeam(['file.name', 'file.storagePath'], ({ groupId }) => ['/files', uploadForm({ groupId })]),
   'DELETE /files/:id': forTheTeam(['file.*', 'file.size'], async (world) => [`/files/${await addFile(world)}`]),
+
+  'GET /cases/:id/export': forTheTeam(['case.*'], ({ caseId }) => [`/cases/${caseId}/export`]),
+  'POST /cases/:id/export': forTheTeam(['case.*'], ({ caseId }) => [`/cases/${caseId}/export`, { audience: 'client' }]),
+  'GET /cases/:id/export/left-out': forTheTeam(['case.*'], ({ caseId }) => [`/cases/${caseId}/export/left-out`]),
 };

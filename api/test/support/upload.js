@@ -1,7 +1,4 @@
-/** A multipart form for `POST /files`. */
-export const uploadForm = (fields, { name = 'scan.pdf', content = '%PDF-1.4 a scan', type = 'application/pdf' } = {}) => {
-  const form = new FormData();
-  for (const [key, value] of Object.entries(fields)) form.append(key, value);
-  form.append('file', new Blob([content], { type }), name);
-  return form;
-};
+import { uploadForm as formOf } from '../../src/utils/uploadForm.js';
+
+/** A form for `POST /files`, by default with a small scan. */
+export const uploadForm = (fields, file) => formOf(fields, { name: 'scan.pdf', content: '%PDF-1.4 a scan', type: 'application/pdf', ...file });
