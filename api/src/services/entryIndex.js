@@ -13,19 +13,22 @@ import { sql } from '../db/sql.js';
 // Stored sieves depend on these and on the hash below: a change needs a migration that indexes everything again.
 const SIEVE_BITS = 2048;
 const LONGEST_BEGINNING = 7;
+// First letters have bits of their own, so that a search for one letter is exact.
+const INITIAL_BITS = 128;
 
 /* eslint-disable no-bitwise */
 const sieveOf = (words) => {
   const bytes = Buffer.alloc(SIEVE_BITS / 8);
   const set = (bit) => (bytes[bit >>> 3] |= 1 << (bit & 7));
   for (const word of words) {
-    let hash = 0x811c9dc5;
-    for (let length = 1; length <= Math.min(word.length, LONGEST_BEGINNING); length += 1) {
-      hash = Math.imul(hash ^ word.charCodeAt(length - 1), 0x01000193);
-      // Two bits each: with one, a rare beginning would often share its bit with "th" and let everything through.
+    let hash = Math.imul(0x811c9dc5 ^ word.charCodeAt(0), 0x01000193);
+    set(word.charCodeAt(0) % INITIAL_BITS);
+    for (let at = 1; at < Math.min(word.length, LONGEST_BEGINNING); at += 1) {
+      hash = Math.imul(hash ^ word.charCodeAt(at), 0x01000193);
       const mixed = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
-      set(mixed >>> 21);
-      set((mixed >>> 10) % SIEVE_BITS);
+      // Two bits each: with one, a rare beginning would often share its bit with "th" and let everything through.
+      set(INITIAL_BITS + ((mixed >>> 16) % (SIEVE_BITS - INITIAL_BITS)));
+      set(INITIAL_BITS + ((mixed & 0xffff) % (SIEVE_BITS - INITIAL_BITS)));
     }
   }
   return `x${bytes.toString('hex')}`;
