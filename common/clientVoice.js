@@ -81,11 +81,11 @@ export const shapeClientVoice = (rights, row) => {
   const narrowLists = (record) => {
     const lists = Object.entries(rightsWithin).map(([key, needs]) => [
       key,
-      mayRead(needs.list) ? record[key]?.map((item) => keep(item, (part) => mayRead(needs[part]))) : undefined,
+      mayRead(needs.list) ? (record[key]?.map((item) => keep(item, (part) => mayRead(needs[part]))) ?? null) : undefined,
     ]);
     return { ...record, ...Object.fromEntries(lists) };
   };
   const narrowAnswer = (answer) => narrowLists(keep(answer, (key) => mayRead([`entry.${clientVoiceFields[key]?.follows ?? key}`])));
 
-  return { ...narrowLists(row), earlierAnswers: row.earlierAnswers?.map(narrowAnswer) };
+  return { ...narrowLists(row), earlierAnswers: row.earlierAnswers?.map(narrowAnswer) ?? null };
 };

@@ -218,7 +218,7 @@ describe('on paper', () => {
   test("the case's PDF and the review report hold all of it, and the earlier answer", async () => {
     await device.write(wholeVisit());
     await device.write({ clientResponse: 'partly' });
-    await changeEntry(anna, entryId, { state: 'final', goalIds: [goalId] });
+    expect((await finalise()).goalIds).toEqual([goalId]);
     const review = await anna.post('/reviews', { caseId, entryIds: [entryId] });
 
     for (const address of [`/cases/${caseId}/export`, `/reviews/${review.id}/pdf`]) {
