@@ -1,0 +1,3 @@
+const SignProof = () => null;
+
+export default SignProof;
