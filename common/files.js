@@ -5,6 +5,8 @@ const MEGABYTE = 1024 * 1024;
 
 export const LONGEST_IMAGE_EDGE = 2000;
 
+export const UNKNOWN_KIND = 'application/octet-stream';
+
 export const FILE_TOO_LARGE = `This file is over the limit of ${limits.fileBytes / MEGABYTE} MB.`;
 
 /** "340 kB", "2.4 MB" */

@@ -1,12 +1,13 @@
 import fs from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { fileEntity } from '../../../common/entities/files.js';
+import { UNKNOWN_KIND } from '../../../common/files.js';
 import * as schemas from '../../../common/schemas.js';
 import { files, isListed } from '../access/file.js';
 import { inTransaction } from '../db/transaction.js';
 import { route } from '../middleware/route.js';
 import { withUpload } from '../middleware/upload.js';
-import { deleteFile, requireContent, requirePlace, UNKNOWN_KIND, uploadFile } from '../services/files.js';
+import { deleteFile, requireContent, requirePlace, uploadFile } from '../services/files.js';
 import { deleteDiscardedFiles, pathOnDisk } from '../services/fileStorage.js';
 import { logOpened, writeLog } from '../services/log.js';
 

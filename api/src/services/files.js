@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { fileEntity } from '../../../common/entities/files.js';
-import { mayDeleteUpload } from '../../../common/files.js';
+import { mayDeleteUpload, UNKNOWN_KIND } from '../../../common/files.js';
 import { parseInput, requireWritable } from '../access/checks.js';
 import { files } from '../access/file.js';
 import { requireCase, requireGroup } from '../access/membership.js';
@@ -9,8 +9,6 @@ import { badInput, forbidden, notFound } from '../errors.js';
 import { deleteStoredFile, discardStoredFile, storeFile } from './fileStorage.js';
 import { shrunkImage } from './images.js';
 import { announce } from './live/announce.js';
-
-export const UNKNOWN_KIND = 'application/octet-stream';
 
 /** Refuses unless the viewer is on the one case or group. A closed case still takes amendments, and so their attachments. */
 export const requirePlace = async (viewer, { caseId, groupId, forDraft }, { changing = false } = {}) => {

@@ -29,6 +29,7 @@ export const previewClientCopy = async (viewer, caseId, dates) => {
   const { found, period } = await openExport(viewer, caseId, dates);
   const confidential = can(viewer.rights, 'contact.confidential') ? await readContacts(viewer, caseId, sql`contacts.confidential`) : [];
   return {
+    period,
     summary: !isBlank(found.summary),
     warnings: found.warnings ?? [],
     contacts: confidential.map(({ id, name, role }) => ({ id, name, role })),

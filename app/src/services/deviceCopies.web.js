@@ -1,0 +1,36 @@
+import { MINUTE } from '../../../common/dates.js';
+import { signInState } from './signInState';
+
+// A browser holds its copies in memory: behind blob addresses, and in the tabs that show them.
+const ADDRESS_LIFE_MS = 10 * MINUTE;
+
+const addresses = new Set();
+const tabs = new Set();
+
+const revoke = (address) => {
+  URL.revokeObjectURL(address);
+  addresses.delete(address);
+};
+
+export const addressOf = (blob) => {
+  const address = URL.createObjectURL(blob);
+  addresses.add(address);
+  setTimeout(revoke, ADDRESS_LIFE_MS, address);
+  return address;
+};
+
+/** False if the browser blocks the new tab. */
+export const openInTab = (blob) => {
+  const tab = window.open(addressOf(blob));
+  if (tab) tabs.add(tab);
+  return Boolean(tab);
+};
+
+/** Closes them on locking, handing over and signing out. Gives a function that stops watching. */
+export const watchDeviceCopies = () =>
+  signInState.subscribe(({ status }) => {
+    if (status === 'active') return;
+    addresses.forEach(revoke);
+    tabs.forEach((tab) => tab.close());
+    tabs.clear();
+  });
