@@ -12,13 +12,6 @@ on('draft.changing', async ({ viewer, row, values }) => {
   if (row.signaturePath && 'signaturePath' in values && values.signaturePath !== row.signaturePath) await discardStoredFile(row.signaturePath);
 });
 
-// Linked to the goals that it is about, the entry shows under them and is offered for the review report.
-on('entry.saving', ({ entry, before }) => {
-  if (!entry.writtenTogether || entry.state !== 'final' || before.state === 'final') return;
-  const aboutGoals = [...(entry.clientRatings ?? []), ...(entry.agreements ?? [])].map(({ goalId }) => goalId).filter(Boolean);
-  entry.goalIds = [...new Set([...entry.goalIds, ...aboutGoals])];
-});
-
 on('draft.deleting', async ({ viewer, row }) => {
   if (row.signaturePath) await discardStoredFile(row.signaturePath);
   if (isAnswered(row) || row.earlierAnswers) {
