@@ -15,7 +15,7 @@ module.exports = {
   overrides: [
     { files: ['*.js', '*.mjs', '*.cjs'], parser: 'espree', parserOptions: { ecmaVersion: 2024, sourceType: 'module', ecmaFeatures: { jsx: true } } },
     { files: ['*.web.js', 'app/web/**', 'e2e/**', 'bench/**'], env: { browser: true } },
-    { files: ['api/test/**', 'app/test/**', '*.test.js'], env: { jest: true } },
+    { files: ['api/test/**', 'app/test/**', '*.test.js'], env: { jest: true }, rules: { 'react-hooks/rules-of-hooks': 'off' } },
     // Playwright hands a fixture a function that it calls `use`, and reads a test's fixtures from its first parameter.
     { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
     { files: ['api/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-restricted-imports': ['error', { patterns: ['**/app/src/**'] }] } },

@@ -8,5 +8,15 @@ module.exports = {
       roots: ['<rootDir>/api', '<rootDir>/common'],
       transform: { '\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
     },
+    {
+      displayName: 'phone',
+      rootDir: 'app',
+      preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: ['<rootDir>/test/support/environment.cjs'],
+      transform: { '\\.(js|cjs|tsx?)$': ['babel-jest', { configFile: require.resolve('./app/babel.config.js') }] },
+      transformIgnorePatterns: ['node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|standard-navigation|uuid))'],
+      // Node has no XMLHttpRequest, so axios and ws take their builds for Node.
+      moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
+    },
   ],
 };
