@@ -12,5 +12,7 @@ export const FILE_TOO_LARGE = `This file is over the limit of ${limits.fileBytes
 /** "340 kB", "2.4 MB" */
 export const formatBytes = (bytes) => (bytes < 1000 * 1024 ? `${Math.ceil(bytes / 1024)} kB` : `${(bytes / MEGABYTE).toFixed(1)} MB`);
 
+export const mayUpload = (rights) => ['file.name', 'file.storagePath'].every((key) => can(rights, key, 'write'));
+
 /** People delete their own uploads, and the administration anyone's. */
 export const mayDeleteUpload = (user, file) => file.uploadedBy === user.id || can(user.rights, 'admin.cases', 'write');

@@ -13,7 +13,7 @@ const inShort = ({ id, amendsId, type, occurredAt, authorName, text, form }) => 
   type,
   occurredAt,
   authorName,
-  text: (text || form?.name)?.slice(0, EXCERPT_CHARACTERS).toWellFormed(),
+  text: text?.length > EXCERPT_CHARACTERS ? `${text.slice(0, EXCERPT_CHARACTERS).toWellFormed()}…` : text || form?.name,
 });
 
 const markedEntries = async (viewer, caseId, period) => {

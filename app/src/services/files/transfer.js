@@ -8,7 +8,7 @@ const TIMEOUT_MS = 60_000;
 
 const bodyOf = async (response) => {
   try {
-    return JSON.parse(await response.text());
+    return await response.json();
   } catch {
     return undefined;
   }

@@ -1,0 +1,20 @@
+import { mdiFileCancelOutline, mdiFileDocumentOutline, mdiFileOutline, mdiImageOutline } from '@mdi/js';
+import { formatBytes } from '../../../../common/files.js';
+import { dateOf, formatDay } from '../../utils/time';
+
+export const nameOf = (file) => file.name ?? 'File';
+
+/** The kinds that the app shows by itself. SVG is not among them. */
+export const isPicture = ({ mime }) => ['image/jpeg', 'image/png', 'image/webp', 'image/gif'].includes(mime);
+
+export const iconOf = ({ mime = '', removed }) => {
+  if (removed) return mdiFileCancelOutline;
+  if (mime.startsWith('image/')) return mdiImageOutline;
+  return /pdf|text|document|word/.test(mime) ? mdiFileDocumentOutline : mdiFileOutline;
+};
+
+export const describeRemoval = ({ removedByName, removedAt }) =>
+  ['Removed', removedByName && `by ${removedByName}`, removedAt && `· ${formatDay(dateOf(removedAt))}`].filter(Boolean).join(' ');
+
+export const describeUpload = ({ at, uploadedByName, size }) =>
+  [at && formatDay(dateOf(at)), uploadedByName, size !== undefined && formatBytes(size)].filter(Boolean).join(' · ');
