@@ -6,6 +6,8 @@ export const contactEntity = defineEntity('contact', {
   fields: {
     caseId: field.link('Case', { required: true }),
     clientName: field.derived('Client', { follows: 'case.clientName' }),
+    caseStatus: field.derived('Status of the case', { follows: 'case.status' }),
+    isMember: field.derived('On the case', { link: true }),
     name: field.name('Name', { required: true }),
     role: field.name('Role', { required: true }),
     organisation: field.name('Organisation'),

@@ -24,7 +24,11 @@ export const contacts = createStore({
   entity: contactEntity,
   model: Contact,
   scope: (viewer) => onContactCases(viewer, sql`contacts."caseId"`),
-  columns: () => sql`${clientNameOf(sql`contacts."caseId"`)} AS "clientName", ${userName(sql`contacts."updatedBy"`)} AS "updatedByName"`,
+  columns: (viewer) => sql`
+    ${clientNameOf(sql`contacts."caseId"`)} AS "clientName",
+    (SELECT status FROM cases WHERE cases.id = contacts."caseId") AS "caseStatus",
+    ${onMyCases(viewer, sql`contacts."caseId"`)} AS "isMember",
+    ${userName(sql`contacts."updatedBy"`)} AS "updatedByName"`,
   shape: ({ organisation: { country } }, row) => ({
     ...row,
     phoneToDial: numberToDial(row.phone, country),

@@ -4,7 +4,8 @@ import { notices } from '../access/notice.js';
 import { sql } from '../db/sql.js';
 import { route } from '../middleware/route.js';
 
-const setPushToken = (viewer, token) => sql`UPDATE users SET "pushToken" = ${token} WHERE id = ${viewer.id}`.run();
+// Kept with the sign-in, so that a device that is signed out, locked or handed on is registered no more.
+const setPushToken = (viewer, token) => sql`UPDATE sign_ins SET "pushToken" = ${token} WHERE id = ${viewer.signInId}`.run();
 
 export default [
   route.get('/notices', { right: null, query: schemas.listQuery() }, ({ viewer, query }) => notices.page(viewer, query, { descending: true })),

@@ -90,5 +90,5 @@ export const up = (execute) =>
     );
     CREATE INDEX ON notices ("userId", "createdAt", id);
 
-    ALTER TABLE users ADD "pushToken" text;
+    ALTER TABLE sign_ins ADD "pushToken" text;
   `);

@@ -110,7 +110,7 @@ const readClients = async (viewer, ids) =>
     (row) => {
       const { id, clientName, phone, status, isMember } = cases.present(viewer, row);
       const number = phone !== undefined && { phone, phoneToDial: numberToDial(phone, viewer.organisation.country) };
-      return { kind: 'client', id, caseId: id, name: clientName, clientName, status, isMember, ...number };
+      return { kind: 'client', id, caseId: id, name: clientName, clientName, caseStatus: status, isMember, ...number };
     }
   );
 

@@ -1,3 +1,9 @@
-const ApprovalsBadge = () => null;
+import Tag from '../../components/Tag';
+import { useRequestCount } from '../../queries/contactGrants';
+
+const ApprovalsBadge = () => {
+  const count = useRequestCount();
+  return count ? <Tag tone="red" label={String(count)} /> : null;
+};
 
 export default ApprovalsBadge;

@@ -1,0 +1,24 @@
+import { contactEntity } from '../../../common/entities/contacts.js';
+import { can } from '../../../common/rights.js';
+import { useRights } from '../services/signInState';
+import { useData, usePages } from './reading';
+import { recordsAt } from './records';
+
+// A contact is shown with its client's name and its case's status.
+const events = ['contact.updated', 'case.changed'];
+
+export const contacts = recordsAt('/contacts', contactEntity, events);
+
+/** Contacts and clients that match a search, or all of them. */
+export const usePeople = (q, options) => usePages('/people', { q: q || undefined }, { events, keepPrevious: true, ...options });
+
+export const useLikelyDuplicates = ({ caseId, name, phone }) =>
+  useData('/contacts/duplicates', { caseId, name, phone }, { events, keepPrevious: true }).data ?? [];
+
+/** The open cases whose contacts the user can reach: their own, or the register for the administration. */
+export const useContactCases = (q) => {
+  const rights = useRights();
+  const path = can(rights, 'admin.cases') && can(rights, 'admin.approvals') ? '/admin/cases' : '/cases';
+  const params = { q: q || undefined, status: can(rights, 'case.status') ? 'open' : undefined };
+  return usePages(path, params, { events: ['case.changed'], keepPrevious: true }).data ?? [];
+};

@@ -1,0 +1,94 @@
+import { mdiArchiveOutline, mdiPencil } from '@mdi/js';
+import { contactEntity } from '../../../../common/entities/contacts.js';
+import { same } from '../../../../common/same.js';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import { describeValue } from '../../components/forms/describeValue';
+import { saveChanges } from '../../components/forms/saveChanges';
+import History from '../../components/History';
+import Loaded from '../../components/Loaded';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import Tag from '../../components/Tag';
+import { contacts } from '../../queries/contacts';
+import ApprovalCard from './ApprovalCard';
+import CallingRestriction from './CallingRestriction';
+import ContactActions from './ContactActions';
+import ContactFacts from './ContactFacts';
+import { nameOf, relationOf } from './describePerson';
+import { useContactRights } from './useContactRights';
+import { useJustChanged } from './useJustChanged';
+
+const { fields } = contactEntity;
+
+const Contact = ({ route, navigation }) => {
+  const { contactId } = route.params;
+  const query = contacts.useOne(contactId);
+  const history = contacts.useHistory(contactId);
+  const contact = query.data;
+  const { grant, mayAsk, mayEdit, mayArchive, mayChange } = useContactRights(contact?.caseId, contact?.caseStatus);
+  const justChanged = useJustChanged(contact ?? {});
+
+  if (!contact) {
+    return (
+      <Screen title="Contact">
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+
+  const marks = ['guardian', 'emergency', 'confidential'].filter((name) => contact[name]);
+  const edit = () => navigation.navigate('ContactForm', { contactId });
+  const restoreButton = ({ field, before }) =>
+    mayChange(field) && !contact.archived && !same(contact[field], before) ? (
+      <Button
+        small
+        saves
+        kind="text"
+        label="Restore"
+        aria-label={`Restore ${fields[field].label} to ${describeValue(fields[field], before)}`}
+        onPress={() => saveChanges(contacts, contact, { [field]: before })}
+        style={{ marginVertical: -13, marginRight: -8 }}
+      />
+    ) : null;
+
+  return (
+    <Screen
+      title={nameOf(contact)}
+      subtitle={relationOf(contact)}
+      actions={mayEdit && !contact.archived ? <Button kind="headerMain" icon={mdiPencil} label="Edit" onPress={edit} /> : null}
+      header={
+        marks.length ? (
+          <Row wrap>
+            {marks.map((name) => (
+              <Tag key={name} label={fields[name].label} tone={name === 'confidential' ? 'red' : 'green'} />
+            ))}
+          </Row>
+        ) : null
+      }
+    >
+      <Column gap={10}>
+        {contact.archived ? (
+          <Banner
+            tone="grey"
+            icon={mdiArchiveOutline}
+            message="This contact is archived."
+            action={mayArchive ? <Button small saves kind="text" label="Restore" onPress={() => contacts.act(contactId, 'restore')} /> : null}
+          />
+        ) : null}
+        <CallingRestriction contact={contact} />
+        <ContactFacts contact={contact} highlighted={justChanged} />
+        {justChanged ? <Banner role="status" tone="green" message={justChanged} /> : null}
+        {mayAsk ? <ApprovalCard caseId={contact.caseId} grant={grant} /> : null}
+        <ContactActions contact={contact} mayArchive={mayArchive} />
+      </Column>
+      <Section title="Changes">
+        <History query={history} entity={contactEntity} actionOf={restoreButton} />
+      </Section>
+    </Screen>
+  );
+};
+
+export default Contact;

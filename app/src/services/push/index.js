@@ -1,0 +1,3 @@
+import { createLivePushGateway } from './livePushGateway';
+
+export const pushGateway = createLivePushGateway();
