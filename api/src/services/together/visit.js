@@ -36,6 +36,7 @@ const entryForClient = (viewer, draft) => {
   return {
     ...pick(entry, ['id', 'version', ...visitKeys, 'doneActions', 'answeredAt']),
     doneActionIds: entry.doneActions?.map(({ id }) => id),
+    hasEarlierAnswers: Boolean(entry.earlierAnswers?.length),
     displayName: viewer.limitedTo.displayName,
     workerName: firstNameOf(viewer.name),
   };

@@ -8,18 +8,18 @@ import { useTextScale } from './textScale';
 
 const kinds = {
   filled: { fill: 'clientDark', ink: 'sheet' },
-  outlined: { ink: 'clientDark', edge: 'softBorder' },
+  outlined: { fill: 'sheet', ink: 'clientDark', edge: 'softBorder' },
   text: { ink: 'clientDark' },
 };
 
 /** A button whose words grow with the client's text size. */
-const BigButton = ({ label, icon, kind = 'filled', mostScale, grow, ...props }) => {
+const BigButton = ({ label, icon, kind = 'filled', size = kind === 'text' ? 17 : 18, mostScale, grow, ...props }) => {
   const { fill, ink, edge } = kinds[kind];
   const scale = useTextScale(mostScale);
   return (
     <Shape $fill={fill} $edge={edge} $grow={grow} $isPlain={kind === 'text'} {...props}>
       {icon ? <Icon path={icon} color={ink} size={22 * scale} /> : null}
-      <BigText bold size={kind === 'text' ? 17 : 18} color={ink} mostScale={mostScale}>
+      <BigText bold size={size} color={ink} mostScale={mostScale}>
         {label}
       </BigText>
     </Shape>

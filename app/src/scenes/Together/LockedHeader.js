@@ -1,4 +1,4 @@
-import { mdiFormatSize, mdiLockOutline } from '@mdi/js';
+import { mdiFormatFontSizeDecrease, mdiFormatFontSizeIncrease, mdiLockOutline } from '@mdi/js';
 import { use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import Button from '../../components/Button';
@@ -30,7 +30,7 @@ const LockedHeader = ({ overline, title, progress, onStaff, style }) => {
             <Button
               iconOnly
               kind="headerText"
-              icon={mdiFormatSize}
+              icon={nextScale > scale ? mdiFormatFontSizeIncrease : mdiFormatFontSizeDecrease}
               label={nextScale > scale ? 'Make the text larger' : 'Make the text smaller'}
               onPress={() => setScale(nextScale)}
             />

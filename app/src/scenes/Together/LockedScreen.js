@@ -18,7 +18,7 @@ import { useBackKey } from './useBackKey';
  *   notice, footer              stay in view
  *   page                        starts again from the top when it changes
  */
-const LockedScreen = ({ page, onBack, notice, footer, children, ...header }) => {
+const LockedScreen = ({ page, scrollRef, onBack, notice, footer, children, ...header }) => {
   const insets = useSafeAreaInsets();
   const isDrawing = drawingState.useValue();
   const maxWidth = READABLE_WIDTH * useTextScale(1.3);
@@ -29,6 +29,7 @@ const LockedScreen = ({ page, onBack, notice, footer, children, ...header }) => 
     <Frame behavior="padding" role="main" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
       <ScrollView
         key={page}
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         scrollEnabled={Platform.OS === 'web' || !isDrawing}
         contentContainerStyle={{ flexGrow: 1 }}

@@ -1,0 +1,28 @@
+import { api } from '../services/api';
+import { lockDevice } from './deviceLock';
+import { entries } from './entries';
+import { useData } from './reading';
+
+/** The name, goals and open actions that the worker can choose to show. */
+export const useOffer = (caseId) =>
+  useData(`/cases/${caseId}/together`, undefined, { events: ['goal.changed', 'action.changed'], caseId, enabled: Boolean(caseId), staleTime: 0 });
+
+/** All that the locked device can read. */
+export const useVisit = () => useData('/together', undefined, { staleTime: Infinity });
+
+/** For a draft that was started for a visit in which nothing was written. */
+export const dropEmptyDraft = (entryId, token) => api.delete(`/entries/${entryId}`, undefined, { token }).catch(() => {});
+
+/** Hands the device over for `purpose.choice`. With `isNewDraft` the draft is made first, and dropped again if the device stays. */
+export const startVisit = async ({ occurredAt, ...purpose }) => {
+  const { choice, caseId, isNewDraft } = purpose;
+  if (isNewDraft) await entries.create({ id: choice.entryId, caseId, type: 'daily', occurredAt });
+  let isLocked = false;
+  try {
+    isLocked = await lockDevice({ kind: 'visit', ...purpose });
+  } finally {
+    if (isNewDraft && !isLocked) await dropEmptyDraft(choice.entryId);
+  }
+};
+
+export const clientCopyPath = (entryId) => `/entries/${entryId}/client-copy`;
