@@ -1,5 +1,6 @@
 import { sql } from '../db/sql.js';
 import { announce } from './live/announce.js';
+import { emit } from './signals.js';
 
 /**
  * Tells people about something that the viewer did; the viewer and deactivated users are left out.
@@ -11,6 +12,9 @@ export const sendPush = async (viewer, userIds, { kind, text, subject, caseId = 
     INSERT INTO notices (id, "userId", "caseId", kind, text, subject, "createdBy", "createdAt")
     SELECT gen_random_uuid(), id, ${caseId}, ${kind}, ${text}, ${JSON.stringify(subject)}, ${viewer?.id}, ${Date.now()}
     FROM users WHERE id = ANY(${userIds.filter((id) => id !== viewer?.id)}) AND active
-    RETURNING id, "userId"`.all();
-  for (const { id, userId } of stored) await announce({ event: 'push', id }, { userIds: [userId] });
+    RETURNING *`.all();
+  for (const row of stored) {
+    await announce({ event: 'push', id: row.id }, { userIds: [row.userId] });
+    await emit('notice.created', { viewer, row });
+  }
 };

@@ -6,10 +6,9 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import { dotted } from './describePerson';
 
 const STEP = 20;
-
-const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 const ImportRows = ({ title, rows }) => {
   const [shown, setShown] = useState(STEP);

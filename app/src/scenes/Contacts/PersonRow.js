@@ -5,12 +5,12 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import colors from '../../utils/colors';
 import CallButton from './CallButton';
-import { nameOf, summaryOf } from './describePerson';
+import { dotted, nameOf, summaryOf } from './describePerson';
 import { useJustChanged } from './useJustChanged';
 
 const highlight = { backgroundColor: colors.tint };
 
-/** A contact or a client, with a button that calls them. `brief` leaves the number out. */
+/** A contact or a client, with a button that calls them. `brief` leaves out the organisation and the number. */
 const PersonRow = ({ person, withCase, brief }) => {
   const navigation = useNavigation();
   const justChanged = useJustChanged(person);
@@ -18,7 +18,7 @@ const PersonRow = ({ person, withCase, brief }) => {
     person.kind === 'client'
       ? navigation.navigate(person.isMember ? 'Case' : 'ContactsOfCase', { caseId: person.caseId })
       : navigation.navigate('Contact', { contactId: person.id });
-  const lines = [summaryOf(person, withCase), !brief && (person.phone ?? person.secondPhone), justChanged];
+  const lines = [summaryOf(person, withCase), !brief && dotted(person.organisation, person.phone ?? person.secondPhone), justChanged];
 
   return (
     <Card rows style={justChanged && highlight}>

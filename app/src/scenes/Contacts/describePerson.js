@@ -1,3 +1,5 @@
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
 export const nameOf = (person) => person.name ?? 'Contact';
 
 /** "Mother of Mila Brandt" */
@@ -6,7 +8,7 @@ export const relationOf = ({ role = 'Contact', clientName }) => (clientName ? `$
 /** The line under a name. `withCase` says whose contact it is, for lists that span cases. */
 export const summaryOf = (person, withCase) => {
   if (person.kind === 'client') return person.caseStatus === 'closed' ? 'Client · closed case' : 'Client';
+  if (withCase) return relationOf(person);
   const marks = [person.guardian && 'guardian', person.emergency && 'emergency contact', person.confidential && 'confidential'];
-  const parts = withCase ? [relationOf(person), person.organisation] : [person.role, person.organisation, ...marks];
-  return parts.filter(Boolean).join(' · ');
+  return dotted(person.role, ...marks);
 };
