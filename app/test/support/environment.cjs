@@ -8,6 +8,16 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-blob-util', () => require('./blobUtil.cjs'));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  pick: jest.fn(),
+  releaseSecureAccess: jest.fn(),
+  saveDocuments: jest.fn(async () => [{ error: null }]),
+}));
+afterAll(() => require('node:fs').rmSync(require('react-native-blob-util').container, { recursive: true, force: true }));
 
 // Without a screen nothing has a size, and a list of no height draws no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
