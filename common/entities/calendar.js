@@ -4,6 +4,8 @@ import * as field from '../fields.js';
 import * as schemas from '../schemas.js';
 import { signatureSchema } from '../signature.js';
 
+const NO_PARTICIPANT = 'Choose at least one participant.';
+
 const inUse = field.boolean('In use', { default: true });
 
 export const timeCategoryEntity = defineEntity('timeCategory', {
@@ -38,7 +40,7 @@ export const appointmentEntity = defineEntity('appointment', {
     groupName: field.derived('Group', { follows: 'groupId' }),
     participantUserIds: field.ids('Participants', {
       required: true,
-      schema: schemas.ids.refine((ids) => ids.length > 0, 'Choose at least one participant.'),
+      schema: z.array(z.unknown(), NO_PARTICIPANT).min(1, NO_PARTICIPANT).pipe(schemas.ids),
     }),
     participants: field.derived('Participants', { follows: 'participantUserIds' }),
     resourceId: field.id('Resource'),

@@ -1,3 +1,9 @@
-import Screen from '../../components/Screen';
+import Appointment from './Appointment';
+import AppointmentForm from './AppointmentForm';
+import Calendar from './Calendar';
 
-export default { Calendar: { component: () => <Screen title="Calendar" />, path: 'calendar' } };
+export default {
+  Calendar: { component: Calendar, path: 'calendar' },
+  Appointment: { component: Appointment, path: 'appointments/:appointmentId', tab: 'Calendar' },
+  AppointmentForm: { component: AppointmentForm, path: 'calendar/appointment/:appointmentId?', tab: 'Calendar', fullScreen: true },
+};
