@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { contactEntity } from '../../../../common/entities/contacts.js';
 import { entryEntity } from '../../../../common/entities/entries.js';
 import { fileEntity } from '../../../../common/entities/files.js';
@@ -19,6 +20,7 @@ export const readAll = async (store, viewer, options) => {
     const page = await store.page(viewer, { limit: limits.pageRows, cursor }, options);
     records.push(...page.data);
     cursor = page.next;
+    await nextTurn();
   } while (cursor);
   return records;
 };
@@ -50,6 +52,8 @@ const gatherEntries = async (viewer, caseId, { period, leftOut, has }) => {
   const trimmed = (entry) => ({ ...entry, attachments: has('files') ? entry.attachments : [], goals: has('goals') ? entry.goals : [] });
   for await (const entry of readEntries(viewer, { caseId, ...period })) {
     if (isKept(entry)) entries.push({ ...trimmed(entry), amendments: entry.amendments?.filter(isKept).map(trimmed) });
+    // The embedded database answers without ever letting the event loop turn.
+    await nextTurn();
   }
   return entries;
 };
