@@ -1,0 +1,90 @@
+import { canWrite } from '../../../common/rights.js';
+import { changesFrom } from '../../../common/same.js';
+import { signInState } from '../services/signInState';
+import { keepBothTexts } from '../utils/mergeDraft';
+import { newId } from '../utils/newId';
+import { oneAtATime } from '../utils/oneAtATime';
+import { reviews } from './reviews';
+
+const textKeys = ['assessment', 'clientView'];
+const editedKeys = ['periodFrom', 'periodTo', 'entryIds', 'nextReviewDate', ...textKeys];
+
+const pick = (record, keys) => Object.fromEntries(keys.filter((key) => key in record).map((key) => [key, record[key]]));
+
+/**
+ * A review report while it is being written. `start` is the stored draft, or the case and first values of a new one.
+ * `read()` gives what the form holds, and `adopt(changes)` puts into it what another device wrote.
+ */
+export const openReviewDraft = (start, { read, adopt }) => {
+  const { id: authorId, rights } = signInState.get().user;
+  const writableKeys = editedKeys.filter((key) => canWrite(rights, reviews.entity, key));
+  const id = start.id ?? newId();
+  let stored = start.id ? start : null;
+  let base = pick(start, writableKeys);
+
+  const changesTo = (keys) => changesFrom(base, pick(read(), keys));
+  const isUnsaved = () => stored?.state !== 'final' && Object.keys(changesTo(writableKeys)).length > 0;
+
+  /** Takes in the server's record, given the values that it was expected to hold. Where both sides wrote, both texts are kept. */
+  const takeIn = (record, expected) => {
+    const values = read();
+    const foreign = Object.entries(changesFrom(expected, pick(record, writableKeys)));
+    const ownChanges = changesFrom(expected, pick(values, writableKeys));
+    const merge = (key, theirs) => (textKeys.includes(key) ? keepBothTexts(expected[key], values[key], theirs) : values[key]);
+    const merged = Object.fromEntries(foreign.map(([key, theirs]) => [key, key in ownChanges ? merge(key, theirs) : theirs]));
+    stored = record;
+    base = pick(record, writableKeys);
+    const news = changesFrom(values, merged);
+    if (Object.keys(news).length) adopt(news);
+    return news;
+  };
+
+  /** Gives false if another device got in between. */
+  const send = async (keys, extra) => {
+    const changes = changesTo(keys);
+    try {
+      const sending = stored ? reviews.patch(stored, { ...changes, ...extra }) : reviews.create({ id, caseId: start.caseId, ...base, ...changes });
+      takeIn(await sending, { ...base, ...changes });
+      return true;
+    } catch (error) {
+      if (!error.clashes) throw error;
+      takeIn(error.current, base);
+      return false;
+    }
+  };
+
+  const store = async (keys) => {
+    while ((!stored || Object.keys(changesTo(keys)).length) && !(await send(keys)));
+  };
+
+  // A date that is refused must not keep the words from being saved.
+  const storeAll = () =>
+    store(writableKeys).catch(async (error) => {
+      if (error.fields) await store(writableKeys.filter((key) => textKeys.includes(key)));
+      throw error;
+    });
+
+  const enqueue = oneAtATime();
+  const inTurn = (work) => enqueue(() => signInState.get().user?.id === authorId && work());
+
+  return {
+    id,
+    isUnsaved,
+    isStored: () => Boolean(stored),
+    save: () => inTurn(storeAll),
+    finish: () =>
+      inTurn(async () => {
+        const confirmed = pick(read(), writableKeys);
+        await storeAll();
+        if (Object.keys(changesFrom(confirmed, base)).length)
+          throw new Error('This draft was also changed on another device. Read it through, then finish it.');
+        await send([], { state: 'final' });
+      }),
+    discard: () =>
+      inTurn(async () => {
+        if (stored) await reviews.remove(id);
+        stored = null;
+        base = pick(read(), writableKeys);
+      }),
+  };
+};
