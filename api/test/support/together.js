@@ -21,3 +21,22 @@ export const writeTogether = async (organisation, worker, caseId, written) => {
   await (await handOver(organisation, worker, { entryId: id })).write(written);
   return changeEntry(worker, id, { state: 'final' });
 };
+
+/** A worker with a case, its goal in the client's words, and a draft. `secret` is put wherever the client must not see it. */
+export const prepareVisit = async (organisation, secret = 'For staff only') => {
+  const anna = await organisation.addWorker({ name: 'Anna Keller' });
+  const { id: caseId } = await organisation.addCase([anna]);
+  const goal = await anna.post('/goals', {
+    caseId,
+    title: 'School',
+    indicator: secret,
+    targetDate: '2199-01-01',
+    clientWording: 'I want to be at school',
+    scaleLow: 'I stay at home',
+    scaleHigh: 'I go every day',
+  });
+  await anna.post('/actions', { goalId: goal.id, text: secret });
+  await anna.post('/ratings', { goalId: goal.id, value: 2, note: secret });
+  const { id: entryId } = await addDraft(anna, caseId);
+  return { anna, caseId, goalId: goal.id, entryId, stored: () => anna.get(`/entries/${entryId}`) };
+};

@@ -20,13 +20,12 @@ const SignaturePad = ({ label = 'Sign here', value, onChange, invalid, scale = 1
         <Text color="muted" style={words}>
           {label}
         </Text>
-        {strokes.length ? (
-          <Clear aria-label="Clear the signature" onPress={() => onChange(null)}>
-            <Text bold color="muted" style={words}>
-              Clear
-            </Text>
-          </Clear>
-        ) : null}
+        {/* Always there, so that the pad does not move under the first stroke. */}
+        <Clear disabled={!strokes.length} aria-label="Clear the signature" onPress={() => onChange(null)}>
+          <Text bold color="muted" style={words}>
+            Clear
+          </Text>
+        </Clear>
       </Row>
       <View accessible role="img" aria-label={value?.length ? 'Signature pad, drawn on' : 'Signature pad, empty'} style={surface} {...handlers}>
         <Baseline style={{ pointerEvents: 'none' }} />
@@ -47,6 +46,7 @@ const Clear = styled(Touchable)`
   justify-content: center;
   min-height: ${TOUCH_SIZE}px;
   padding: 0 12px;
+  opacity: ${({ disabled }) => (disabled ? 0.45 : 1)};
   border-radius: ${radius.input}px;
 `;
 

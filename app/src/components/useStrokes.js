@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { countPoints, MOST_SIGNATURE_POINTS } from '../../../common/signature.js';
 import { createState } from '../utils/createState';
 
@@ -15,6 +15,7 @@ export const useStrokes = (finished, onChange) => {
   const size = useRef(null);
   const gesture = useRef(null);
   const [current, setCurrent] = useState(null);
+  useEffect(() => () => drawingState.set(false), []);
 
   const extend = ({ nativeEvent: { pageX, pageY, identifier } }) => {
     if (!gesture.current) return;
@@ -48,7 +49,7 @@ export const useStrokes = (finished, onChange) => {
     strokes: current ? [...finished, current] : finished,
     handlers: {
       onLayout: ({ nativeEvent }) => (size.current = nativeEvent.layout),
-      onStartShouldSetResponder: () => Boolean(size.current),
+      onStartShouldSetResponder: () => true,
       onResponderTerminationRequest: () => false,
       onResponderGrant: begin,
       onResponderMove: extend,

@@ -9,7 +9,7 @@ import { inputOf, isReadBack, noAnswer, valuesOf } from '../utils/visitValues';
 
 /**
  * The draft on the client's device. `state` has what the server last answered as `visit`, the `values` on the screen,
- * the last save's `failure`, and `wasMerged` once words from another device have come in.
+ * the last save's `failure`, and `isUnread` from when words come in from another device until the client has finished again.
  */
 export const createVisitDraft = (opened) => {
   const state = createState({ visit: opened, values: valuesOf(opened.entry) });
@@ -49,7 +49,7 @@ export const createVisitDraft = (opened) => {
       return ['text', 'clientWords'].includes(key) ? keepBothTexts(base[key] ?? '', mine[key] ?? '', theirs[key]) : state.get().values[key];
     };
     change(Object.fromEntries(foreign.map(([key]) => [key, merged(key)])));
-    update({ visit: { ...state.get().visit, entry }, ...(foreign.length && { wasMerged: true }) });
+    update({ visit: { ...state.get().visit, entry }, ...(foreign.length && { isUnread: true }) });
   };
 
   const send = async (input) => {
@@ -88,5 +88,10 @@ export const createVisitDraft = (opened) => {
       update({ failure: null });
     });
 
-  return { state, change, keepAnswer, save, isUnsaved: () => givenAnswers.length > 0 || Boolean(changesTo(currentInput())) };
+  const finish = () => {
+    keepAnswer();
+    update({ isUnread: false });
+  };
+
+  return { state, change, finish, save, isUnsaved: () => givenAnswers.length > 0 || Boolean(changesTo(currentInput())) };
 };

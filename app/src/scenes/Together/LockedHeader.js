@@ -21,11 +21,11 @@ const LockedHeader = ({ overline, title, progress, onStaff, style }) => {
 
   return (
     <Column gap={4} style={style}>
-      <Row spread wrap gap={0}>
-        <BigText size={13} mostScale={1.5} color="onHeader">
+      <Row spread top gap={0}>
+        <BigText size={13} mostScale={1.3} color="onHeader" style={{ paddingTop: 12 }}>
           {overline}
         </BigText>
-        <Row gap={0} style={{ marginLeft: 'auto', marginRight: -8 }}>
+        <Row gap={0} style={{ marginRight: -8 }}>
           {setScale ? (
             <Button
               iconOnly

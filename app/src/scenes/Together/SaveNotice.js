@@ -4,10 +4,10 @@ import Row from '../../components/Row';
 import { OFFLINE_MESSAGE, useIsOffline } from '../../services/connection';
 import BigText from './BigText';
 
-const messageFor = ({ isOffline, failure, wasMerged, worker }) => {
+const messageFor = ({ isOffline, failure, isUnread, worker }) => {
   if (isOffline) return `${OFFLINE_MESSAGE} Nothing is lost: you can go on, and it is saved when the internet is back.`;
   if (failure && failure.code !== 'offline') return `This is not saved yet. It stays here, so please tell ${worker}.`;
-  return wasMerged && 'Something was also written on another device. Please read it again before you answer.';
+  return isUnread && 'Something was also written on another device. Please read it again before you answer.';
 };
 
 /** Says calmly, and only when there is something to say, how saving is going. */

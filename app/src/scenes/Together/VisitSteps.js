@@ -18,12 +18,14 @@ const footerButton = (label, onPress, kind) => <BigButton mostScale={1.3} grow={
 /** Leads through the pages of a visit, and saves as it goes. */
 const VisitSteps = ({ opened, purpose }) => {
   const [draft] = useState(() => createVisitDraft(opened));
-  const { visit, values, failure, wasMerged } = draft.state.useValue();
+  const { visit, values, failure, isUnread } = draft.state.useValue();
   useAutosave(draft);
 
   const pages = pagesOf(opened);
   const answerAt = pages.length - 1;
-  const [at, setAt] = useState(0);
+  const [reached, setReached] = useState(0);
+  // Words from another device void the answer, so the client is asked again.
+  const at = isUnread ? Math.min(reached, answerAt) : reached;
   const [acceptsLapse, setAcceptsLapse] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
   const scrollRef = useRef(null);
@@ -32,8 +34,8 @@ const VisitSteps = ({ opened, purpose }) => {
   const save = () => draft.save().catch(() => {});
   const goTo = (page) => {
     if (page >= answerAt) setAcceptsLapse(false);
-    if (page > answerAt) draft.keepAnswer();
-    setAt(page);
+    if (page > answerAt) draft.finish();
+    setReached(page);
     save();
   };
   const goBack = () => at > 0 && goTo(at - 1);
@@ -108,7 +110,7 @@ const VisitSteps = ({ opened, purpose }) => {
         overline={frame.progress ? `Writing together · step ${frame.progress.step} of ${frame.progress.of}` : 'Writing together'}
         onStaff={askForStaff}
         onBack={isLeaving ? () => setIsLeaving(false) : isWarning ? () => goTo(answerAt) : goBack}
-        notice={<SaveNotice failure={failure} wasMerged={wasMerged && !isAnswered(input)} worker={names.worker} />}
+        notice={<SaveNotice failure={failure} isUnread={isUnread} worker={names.worker} />}
         footer={
           <>
             {buttons[0]}

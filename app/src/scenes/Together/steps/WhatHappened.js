@@ -48,7 +48,7 @@ const WhatHappened = ({ values, change, mayWrite, names }) => {
             </BigText>
             <Row wrap>
               {starters.map((starter) => (
-                <BigButton key={starter} kind="outlined" size={16} label={`${starter} …`} onPress={() => start(starter)} />
+                <BigButton key={starter} kind="outlined" size={16} label={`${starter}…`} onPress={() => start(starter)} />
               ))}
             </Row>
           </Column>
