@@ -7,6 +7,9 @@ export const LONGEST_IMAGE_EDGE = 2000;
 
 export const UNKNOWN_KIND = 'application/octet-stream';
 
+/** The kinds of image that the app shows. SVG is not among them: it can hold a script. */
+export const pictureKinds = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
 export const FILE_TOO_LARGE = `This file is over the limit of ${limits.fileBytes / MEGABYTE} MB.`;
 
 /** "340 kB", "2.4 MB" */

@@ -1,4 +1,5 @@
 import { MINUTE } from '../../../common/dates.js';
+import { listenTo } from '../utils/listenTo';
 import { signInState } from './signInState';
 
 // A browser holds its copies in memory: behind blob addresses, and in the tabs that show them.
@@ -26,11 +27,14 @@ export const openInTab = (blob) => {
   return Boolean(tab);
 };
 
-/** Closes them on locking, handing over and signing out. Gives a function that stops watching. */
-export const watchDeviceCopies = () =>
-  signInState.subscribe(({ status }) => {
-    if (status === 'active') return;
-    addresses.forEach(revoke);
-    tabs.forEach((tab) => tab.close());
-    tabs.clear();
-  });
+const forgetCopies = () => {
+  addresses.forEach(revoke);
+  tabs.forEach((tab) => tab.close());
+  tabs.clear();
+};
+
+/** Closes them on locking, handing over, signing out and leaving the page. Gives a function that stops watching. */
+export const watchDeviceCopies = () => {
+  const stops = [signInState.subscribe(({ status }) => status !== 'active' && forgetCopies()), listenTo(window, ['pagehide'], forgetCopies)];
+  return () => stops.forEach((stop) => stop());
+};

@@ -4,7 +4,7 @@ import { listAnswers } from '../../../../common/procedures.js';
 import { countOf } from '../../../../common/text.js';
 import { dateIn, formatInstantIn } from '../../utils/zonedTime.js';
 import { clientVoiceBlocks } from '../clientVoicePdf.js';
-import { box, dotted, facts, heading, listed, paragraph, rule } from './blocks.js';
+import { box, dotted, facts, heading, listed, paragraph, rule, together } from './blocks.js';
 
 const when = (instant, viewer) => instant !== undefined && formatInstantIn(instant, viewer.organisation.timeZone);
 
@@ -41,11 +41,12 @@ export const entryBlocks = (entry, viewer, { withMarks = false } = {}) => {
     withMarks && entry.significant && 'Significant',
     withMarks && entry.notForClient && "Not for the client's copy"
   );
-  return [
+  const blocks = [
     heading(dotted(when(entry.occurredAt, viewer), type) || 'Entry', { level: 3, aside: dotted(entry.authorName, writtenLater(entry, viewer)) }),
     paragraph(tags, { small: true, bold: true, keepWithNext: true }),
     contentBlocks(entry, viewer),
     entry.amendments?.map((amendment) => amendmentBlock(amendment, viewer)),
-    rule(),
   ];
+  // An answer or a signature belongs on the page of the text that it was given to.
+  return [entry.writtenTogether ? together(blocks) : blocks, rule()];
 };

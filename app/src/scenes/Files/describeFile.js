@@ -1,11 +1,10 @@
 import { mdiFileCancelOutline, mdiFileDocumentOutline, mdiFileOutline, mdiImageOutline } from '@mdi/js';
-import { formatBytes } from '../../../../common/files.js';
+import { formatBytes, pictureKinds } from '../../../../common/files.js';
 import { dateOf, formatDay } from '../../utils/time';
 
 export const nameOf = (file) => file.name ?? 'File';
 
-/** The kinds that the app shows by itself. SVG is not among them. */
-export const isPicture = ({ mime }) => ['image/jpeg', 'image/png', 'image/webp', 'image/gif'].includes(mime);
+export const isPicture = ({ mime }) => pictureKinds.includes(mime);
 
 export const iconOf = ({ mime = '', removed }) => {
   if (removed) return mdiFileCancelOutline;

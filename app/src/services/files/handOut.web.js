@@ -1,3 +1,4 @@
+import { pictureKinds, UNKNOWN_KIND } from '../../../../common/files.js';
 import { addressOf, openInTab } from '../deviceCopies';
 
 const PDF = 'application/pdf';
@@ -5,14 +6,14 @@ const PDF = 'application/pdf';
 export const canShare = Boolean(navigator.canShare?.({ files: [new File([], 'file.pdf', { type: PDF })] }));
 
 // A blob opens with this page's origin, so only what a browser shows in a viewer of its own may.
-export const canOpen = (mime) => mime === PDF && Boolean(navigator.pdfViewerEnabled);
+export const canOpen = (mime) => pictureKinds.includes(mime) || (mime === PDF && Boolean(navigator.pdfViewerEnabled));
 
 export const saveCopy = ({ name, blob }) => {
-  const href = addressOf(new Blob([blob], { type: 'application/octet-stream' }));
+  const href = addressOf(new Blob([blob], { type: UNKNOWN_KIND }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
 };
 
-export const openCopy = (copy) => (canOpen(copy.mime) && openInTab(new Blob([copy.blob], { type: PDF }))) || saveCopy(copy);
+export const openCopy = (copy) => (canOpen(copy.mime) && openInTab(new Blob([copy.blob], { type: copy.mime }))) || saveCopy(copy);
 
 /** A browser shares only some kinds of file, and only just after a tap. Otherwise the file is downloaded. */
 export const shareCopy = (copy) =>

@@ -1,3 +1,5 @@
+import { pictureKinds } from '../../../../common/files.js';
+
 const choose = (options) =>
   new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true, ...options });
@@ -13,6 +15,6 @@ const choose = (options) =>
   });
 
 // With HEIC left out of the list, an iPhone hands over JPEG.
-export const pickPhotos = () => choose({ multiple: true, accept: 'image/jpeg,image/png,image/webp,image/gif' });
+export const pickPhotos = () => choose({ multiple: true, accept: pictureKinds.join(',') });
 
 export const pickFiles = ({ multiple = true } = {}) => choose({ multiple });
