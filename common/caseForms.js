@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { limits } from './limits.js';
 import * as field from './fields.js';
+import { limits } from './limits.js';
 import * as schemas from './schemas.js';
 
 export const MOST_ASSIGNMENTS = limits.listItems;
@@ -14,6 +14,8 @@ export const assignmentForm = defineForm({
   until: field.date('Last day'),
   approveContactEditing: field.boolean('May edit the contacts'),
 });
+
+export const memberForm = defineForm({ userId: field.id('Colleague', { required: true }), ...assignmentForm.fields });
 
 export const substitutionForm = defineForm({
   fromUserId: field.id('Absent worker', { required: true }),

@@ -9,7 +9,7 @@ import { badInput } from '../errors.js';
 const withAnswers = z.object({ answers: answersSchema });
 
 const formAsItIs = async (procedureId) => {
-  const form = await sql`SELECT name, description, version, fields FROM procedures WHERE id = ${procedureId} AND active`.first();
+  const form = await sql`SELECT id, name, description, version, fields FROM procedures WHERE id = ${procedureId} AND active`.first();
   if (!form) throw badInput({ procedureId: 'This form is no longer offered. Choose another, or write without one.' });
   return form;
 };
