@@ -71,7 +71,7 @@ const cutNear = (text, at) => {
   return space >= 0 ? at + space : at + Number(/[\uDC00-\uDFFF]/.test(text[at]));
 };
 
-/** The stretch of a text around its first match, as `{ text, isMatch }` parts; null if nothing matches. */
+/** The stretch of a text around its first match, as `{ text, isMatch, isCut }` parts; null if nothing matches. */
 export const excerptOf = (text, query) => {
   const matches = findMatches(text, query);
   if (!matches.length) return null;
@@ -84,7 +84,7 @@ export const excerptOf = (text, query) => {
     position = end;
   }
   parts.push({ text: text.slice(position, Math.max(position, to)) });
-  return [{ text: from > 0 ? '…' : '' }, ...parts, { text: Math.max(position, to) < text.length ? ' …' : '' }]
+  return [{ text: from > 0 ? '…' : '', isCut: true }, ...parts, { text: Math.max(position, to) < text.length ? ' …' : '', isCut: true }]
     .filter((part) => part.text)
     .map((part) => ({ ...part, text: part.text.replace(/\s+/g, ' ') }));
 };

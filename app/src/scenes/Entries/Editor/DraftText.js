@@ -1,0 +1,59 @@
+import { mdiMicrophoneOutline } from '@mdi/js';
+import { useState } from 'react';
+import { isAnswered } from '../../../../../common/clientVoice.js';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import Column from '../../../components/Column';
+import Icon from '../../../components/Icon';
+import TextInput from '../../../components/inputs/TextInput';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import { confirm } from '../../../services/dialogs';
+import { useIsWide } from '../../../utils/theme';
+
+const confirmVoiding = () =>
+  confirm({
+    title: 'Change what the client answered?',
+    message: 'The answer and the signature will no longer count, and must be asked for again. The earlier answer stays on the entry.',
+    action: 'Change the text',
+    danger: true,
+  });
+
+/** The only part of the editor that a keystroke draws again. */
+const DraftText = ({ draft, placeholder, disabled, style }) => {
+  const isWide = useIsWide();
+  const text = draft.state.useValue(({ values }) => values.text);
+  const problem = draft.state.useValue(({ error }) => error?.fields?.text);
+  const [mayVoidAnswer, setMayVoidAnswer] = useState(false);
+  const isHeld = draft.state.useValue(({ stored }) => Boolean(stored && isAnswered(stored))) && !mayVoidAnswer;
+  const release = (
+    <Button small kind="text" label="Change" onPress={async () => setMayVoidAnswer(await confirmVoiding())} style={{ flexShrink: 0 }} />
+  );
+
+  return (
+    <Column gap={6} style={style}>
+      {isHeld ? <Banner tone="grey" message="The client has answered this text." action={release} /> : null}
+      <TextInput
+        multiline
+        autoFocus={!isHeld}
+        label="Text"
+        placeholder={placeholder}
+        value={text}
+        onChange={(typed) => draft.change({ text: typed })}
+        invalid={Boolean(problem)}
+        disabled={isHeld}
+        editable={!isHeld && !disabled}
+        style={{ flexGrow: 1, minHeight: 220, fontSize: 17, lineHeight: 25 }}
+      />
+      {problem ? <Text variant="small" color="danger" role="alert" children={problem} /> : null}
+      <Row gap={4}>
+        {isWide ? null : <Icon path={mdiMicrophoneOutline} size={16} color="muted" />}
+        <Text variant="small">
+          {isWide ? 'Saved as a draft every 10 seconds. Ctrl or ⌘ with Enter saves as final.' : 'To dictate, tap the microphone on your keyboard'}
+        </Text>
+      </Row>
+    </Column>
+  );
+};
+
+export default DraftText;

@@ -1,0 +1,39 @@
+import { mdiAccountMultiple, mdiTrashCanOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { entryEntity } from '../../../../../common/entities/entries.js';
+import { can, canRemove } from '../../../../../common/rights.js';
+import Button from '../../../components/Button';
+import { confirm } from '../../../services/dialogs';
+import { useRights } from '../../../services/signInState';
+import { useIsWide } from '../../../utils/theme';
+
+/** The buttons in the editor's header. */
+const EditorActions = ({ draft, isDone }) => {
+  const navigation = useNavigation();
+  const rights = useRights();
+  const look = { saves: true, kind: 'header', iconOnly: !useIsWide() };
+  const isStored = draft.state.useValue(({ stored }) => Boolean(stored));
+  const { caseId, amendsId, followsId } = draft.place;
+
+  const writeTogether = async () => {
+    const { id } = await draft.save({ evenIfEmpty: true });
+    navigation.navigate('TogetherPreview', { entryId: id });
+  };
+  const remove = async () => {
+    if (!(await confirm({ title: 'Delete this draft?', message: 'What it says is lost for good.', action: 'Delete', danger: true }))) return;
+    await draft.discard();
+    isDone.current = true;
+    navigation.goBack();
+  };
+
+  return (
+    <>
+      {isStored && canRemove(rights, entryEntity) ? <Button {...look} icon={mdiTrashCanOutline} label="Delete draft" onPress={remove} /> : null}
+      {caseId && !amendsId && !followsId && can(rights, 'entry.clientWords', 'write') ? (
+        <Button {...look} icon={mdiAccountMultiple} label="Write together" onPress={writeTogether} />
+      ) : null}
+    </>
+  );
+};
+
+export default EditorActions;

@@ -1,0 +1,2 @@
+// React Native reports no modifier keys; see the web twin.
+export const useSaveShortcut = () => {};
