@@ -7,6 +7,7 @@ import { config } from './config.js';
 import { notFound } from './errors.js';
 import { answerErrors } from './middleware/answerErrors.js';
 import { browserApp } from './middleware/browserApp.js';
+import { refuseOversized } from './middleware/refuseOversized.js';
 import { importFolder } from './utils/importFolder.js';
 
 const contentSecurityPolicy = {
@@ -37,6 +38,7 @@ export const createApp = async () => {
     response.set('Cache-Control', 'no-store');
     next();
   });
+  api.use(refuseOversized);
   for (const { method, path, handler } of await routeTable()) api[method](path, handler);
   api.use(() => {
     throw notFound('Route');

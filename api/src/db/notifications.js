@@ -20,39 +20,44 @@ const listenOnOnlyConnection = async ({ onMessage }) => {
   await subscribe(connection, onMessage);
   sequelize.connectionManager.releaseConnection(connection);
   sequelize.afterConnect((replacement) => subscribe(replacement, onMessage));
-  return () => {};
+  return { isListening: () => true, stop: () => {} };
 };
 
-const listenOnOwnConnection = async ({ onMessage, onGap }) => {
-  let client;
+const listenOnOwnConnection = async ({ onMessage, onInterruption }) => {
+  let isListening = false;
+  let isStopped = false;
+  let drop;
   let retry;
-  let stopped = false;
+
   const connect = async () => {
-    const own = new Client({ query_timeout: Math.max(config.heartbeatMs, 5000) });
-    const drop = () => own.connection.stream.destroy();
-    client = own;
-    own.on('error', drop);
-    own.once('end', () => {
-      clearInterval(heartbeat);
-      if (!stopped) retry = setTimeout(() => connect().then(onGap, () => {}), RECONNECT_MS);
-    });
+    const client = new Client({ query_timeout: Math.max(config.heartbeatMs, 5000) });
+    const dropThis = () => client.connection.stream.destroy();
+    drop = dropThis;
     // A connection that only listens would never learn that its line has gone dead.
-    const heartbeat = setInterval(() => own.query('SELECT 1').catch(drop), config.heartbeatMs);
-    try {
-      await own.connect();
-      await subscribe(own, onMessage);
-    } catch (error) {
-      drop();
-      throw error;
-    }
+    const heartbeat = setInterval(() => client.query('SELECT 1').catch(dropThis), config.heartbeatMs);
+    client.on('error', dropThis);
+    client.once('end', () => {
+      clearInterval(heartbeat);
+      isListening = false;
+      if (isStopped) return;
+      onInterruption();
+      retry = setTimeout(() => connect().catch(drop), RECONNECT_MS);
+    });
+    await client.connect();
+    await subscribe(client, onMessage);
+    isListening = true;
   };
+
   await connect();
-  return () => {
-    stopped = true;
-    clearTimeout(retry);
-    return client.end();
+  return {
+    isListening: () => isListening,
+    stop: () => {
+      isStopped = true;
+      clearTimeout(retry);
+      drop();
+    },
   };
 };
 
-/** `onGap` is called after an interruption in which messages may have been missed. Gives a function that stops listening. */
+/** Gives `{ isListening, stop }`. From `onInterruption` until it is listening again, messages are missed. */
 export const listen = config.embedded ? listenOnOnlyConnection : listenOnOwnConnection;

@@ -1,6 +1,7 @@
 import { ConnectionError } from 'sequelize';
 import { conflict, Refusal, tooLarge } from '../errors.js';
 import { logFailure } from '../utils/logFailure.js';
+import { JSON_TOO_LARGE } from './refuseOversized.js';
 
 const unavailable = (message) => new Refusal(503, 'unavailable', message);
 
@@ -16,7 +17,7 @@ const databaseRefusals = [
 
 const asRefusal = (error) => {
   if (error instanceof Refusal) return error;
-  if (error.type === 'entity.too.large') return tooLarge('The request is over the limit of 1 MB.');
+  if (error.type === 'entity.too.large') return tooLarge(JSON_TOO_LARGE);
   if (error.type === 'entity.parse.failed') return new Refusal(400, 'bad_input', 'The request is not a valid JSON object.');
   if (error.status >= 400 && error.status < 500) return new Refusal(error.status, 'bad_request', 'The request cannot be read.');
   const code =

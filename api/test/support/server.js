@@ -43,7 +43,8 @@ export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const exited = once(child, 'close');
-  const [{ url }] = await Promise.race([once(child, 'message'), exited.then(() => Promise.reject(new Error(`The server stopped: ${output}`)))]);
+  const stopped = exited.then(([code, signal]) => Promise.reject(new Error(`The server stopped with ${signal ?? code}: ${output}`)));
+  const [{ url }] = await Promise.race([once(child, 'message'), stopped]);
 
   const waiting = new Map();
   child.on('message', ({ id, result, error }) => (error ? waiting.get(id).reject(new Error(error)) : waiting.get(id).resolve(result)));
@@ -53,7 +54,8 @@ export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
       new Promise((resolve, reject) => {
         const id = randomUUID();
         waiting.set(id, { resolve, reject });
-        child.send({ id, name, parameters });
+        child.send({ id, name, parameters }, () => {});
+        stopped.catch(reject);
       });
 
   return {
@@ -66,9 +68,14 @@ export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
     output: () => output,
     sql: ask('sql'),
     routes: ask('routes'),
+    /** For each route, the keys of the query and of the body that it declares. */
+    inputKeys: ask('inputKeys'),
     /** Moves the server's clock to an instant; null puts it right again. Tokens run out by that clock. */
     setClock: ask('setClock'),
     runJob: ask('runJob'),
+    /** Calls a function of disk.js in the server. */
+    disk: ask('disk'),
+    memory: ask('memory'),
     stop: async (signal = 'SIGKILL') => {
       child.kill(signal);
       await exited;

@@ -2,18 +2,33 @@
 import { routeTable } from '../../src/app.js';
 import { sequelize } from '../../src/db/sequelize.js';
 import { startServer } from '../../src/server.js';
+import * as disk from './disk.js';
 
 const realNow = Date.now;
 
+const nameOf = ({ method, path }) => `${method.toUpperCase()} ${path}`;
+const keysOf = (schema) => Object.keys(schema?.shape ?? {});
+
 const requests = {
   sql: async (text, bind) => (await sequelize.query(text, { bind, raw: true }))[0],
-  routes: async () => (await routeTable()).map(({ method, path }) => `${method.toUpperCase()} ${path}`),
+  routes: async () => (await routeTable()).map(nameOf),
+  inputKeys: async () =>
+    Object.fromEntries(
+      (await routeTable()).map((route) => [nameOf(route), { query: keysOf(route.options.query), body: keysOf(route.options.body) }])
+    ),
   setClock: (instant) => {
     const offset = instant === null ? 0 : instant - realNow();
     Date.now = () => realNow() + offset;
   },
+  disk: (name, ...parameters) => disk[name](...parameters),
+  memory: () => {
+    globalThis.gc?.();
+    return process.memoryUsage();
+  },
   runJob: async (name) => (await import(`../../src/jobs/${name}.js`)).run({ signal: new AbortController().signal }),
 };
+
+if (process.env.START_CLOCK_AT) requests.setClock(Number(process.env.START_CLOCK_AT));
 
 const { url, stop } = await startServer();
 process.on('message', async ({ id, name, parameters }) => {

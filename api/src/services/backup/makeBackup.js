@@ -11,6 +11,7 @@ import { unlessGone } from '../../utils/folders.js';
 import { logFailure } from '../../utils/logFailure.js';
 import { syncToDisk } from '../../utils/syncToDisk.js';
 import { recordBackup } from './history.js';
+import { requireRoom } from './room.js';
 import { withSnapshot } from './snapshot.js';
 
 const UNEXPLAINED = "The backup stopped unexpectedly. The server's log says where.";
@@ -35,6 +36,7 @@ const writeBackup = async ({ file, onProgress, signal }) => {
   const dumpFrom = (dataDir) => dumpInChild({ file: unfinished, dataDir, onProgress, signal });
   try {
     await fs.rm(unfinished, { force: true });
+    await requireRoom(folder, 0);
     onProgress('Reading the database');
     await (config.embedded ? withSnapshot(signal, dumpFrom) : dumpFrom(config.dataDir));
     signal.throwIfAborted();

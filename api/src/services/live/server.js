@@ -16,7 +16,7 @@ const useTokenFromProtocols = ({ headers }) => {
 export const serveLiveEvents = async (httpServer) => {
   const hub = createHub();
   const server = new WebSocketServer({ noServer: true, maxPayload: 64, handleProtocols: (offered) => offered.has('bearer') && 'bearer' });
-  const stopListening = await listen({ onMessage: hub.receive, onGap: hub.reconnectAll });
+  const listener = await listen({ onMessage: hub.receive, onInterruption: hub.reconnectAll });
 
   const welcome = (socket, viewer) => {
     socket.on('error', () => socket.terminate());
@@ -32,6 +32,8 @@ export const serveLiveEvents = async (httpServer) => {
       if (request.url !== '/api/live') throw notFound();
       useTokenFromProtocols(request);
       const viewer = await identify(request, 'staff');
+      // An open socket promises that no event is missed.
+      if (!listener.isListening()) throw new Error('Events are interrupted.');
       server.handleUpgrade(request, connection, head, (socket) => welcome(socket, viewer));
     } catch ({ status = 503 }) {
       connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Length: 0\r\n\r\n`);
@@ -51,7 +53,7 @@ export const serveLiveEvents = async (httpServer) => {
     clearInterval(heartbeat);
     server.close();
     server.clients.forEach((socket) => socket.terminate());
-    await stopListening();
+    listener.stop();
     await hub.idle();
   };
 };
