@@ -10,6 +10,12 @@ export const markKeys = Object.keys(entryEntity.fields).filter((key) => entryEnt
 /** Whether an entry says anything at all. */
 export const hasContent = (entry) => !isBlank(entry.text) || Object.values(entry.answers ?? {}).some(isAnswered) || hasClientVoice(entry);
 
+/** Whether a draft holds any work. Choosing a type or a time is none. */
+export const isWorthKeeping = (entry) =>
+  hasContent(entry) ||
+  (entry.caseNotes ?? []).some(({ text }) => !isBlank(text)) ||
+  ['participants', 'attachmentIds', 'goalRatings'].some((key) => entry[key]?.length > 0);
+
 // A device's clock or zone may be wrong, and that must not keep an entry from being saved.
 const CLOCK_GRACE_MS = DAY;
 

@@ -1,8 +1,7 @@
 import { entryEntity } from '../../../common/entities/entries.js';
-import { hasContent } from '../../../common/entryRules.js';
+import { isWorthKeeping } from '../../../common/entryRules.js';
 import { canWrite } from '../../../common/rights.js';
 import { changesFrom, same } from '../../../common/same.js';
-import { isBlank } from '../../../common/text.js';
 import { api } from '../services/api';
 import { signInState } from '../services/signInState';
 import { createState } from '../utils/createState';
@@ -21,12 +20,6 @@ const wordKeys = ['text', 'answers', 'caseNotes'];
 const pick = (record, keys) => Object.fromEntries(keys.filter((key) => record[key] !== undefined).map((key) => [key, record[key]]));
 const withoutEmpty = (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
 const blankValues = Object.fromEntries(editedKeys.map((key) => [key, fields[key].default ?? null]));
-
-/** Choosing a type or a time is not worth a draft. */
-const isWorthKeeping = (entry) =>
-  hasContent(entry) ||
-  entry.caseNotes.some(({ text }) => !isBlank(text)) ||
-  ['participants', 'attachmentIds', 'goalRatings'].some((key) => entry[key].length > 0);
 
 /**
  * A draft while it is being written. `start` is the stored draft, or the place and first values of a new one. Its state:
