@@ -161,6 +161,12 @@ describe('an import into one case', () => {
     ]);
   });
 
+  test("an address book's export keeps its numbers, and its birthdays raise no question", async () => {
+    const { id: caseId } = await org.addCase();
+    const content = 'First Name,Last Name,Business Phone,Home Phone,Mobile Phone,Birthday\nPia,Null,,,0151 1,3/4/1980';
+    expect(await preview(content, { caseId })).toMatchObject({ questions: [], rows: [{ name: 'Pia Null', phone: '0151 1', problems: [] }] });
+  });
+
   test('a read-only field is refused by patch, import and restore alike', async () => {
     const worker = await org.addWorker({ rights: { 'contact.phone': 'read' } });
     const { id: caseId } = await org.addCase([worker]);

@@ -1,6 +1,7 @@
 import { contactEntity } from '../../../common/entities/contacts.js';
 import { can } from '../../../common/rights.js';
 import { useRights } from '../services/signInState';
+import { useStatusFilter } from './cases';
 import { useData, usePages } from './reading';
 import { recordsAt } from './records';
 
@@ -19,6 +20,6 @@ export const useLikelyDuplicates = ({ caseId, name, phone }) =>
 export const useContactCases = (q) => {
   const rights = useRights();
   const path = can(rights, 'admin.cases') && can(rights, 'admin.approvals') ? '/admin/cases' : '/cases';
-  const params = { q: q || undefined, status: can(rights, 'case.status') ? 'open' : undefined };
+  const params = { q: q || undefined, ...useStatusFilter('open') };
   return usePages(path, params, { events: ['case.changed'], keepPrevious: true }).data ?? [];
 };

@@ -52,11 +52,13 @@ export const targetOf = (heading) =>
   null;
 
 /** What each column is taken for, or null. Of two phone columns the first is the phone and the other the second phone. */
-export const guessMapping = (headings) => {
+export const guessMapping = (headings, isForOneCase) => {
   const targets = headings.map(targetOf);
   const isPhone = (target) => target === 'phone' || target === 'secondPhone';
   const phoneColumns = ['phone', 'secondPhone'].flatMap((wanted) => [...targets.keys()].filter((index) => targets[index] === wanted));
   return targets.map((target, index) => {
+    // In a list that names no client, a birthday is the contact's own.
+    if (target === 'birthDate' && isForOneCase && !targets.some((other) => other?.startsWith('client'))) return null;
     if (isPhone(target)) return ['phone', 'secondPhone'][phoneColumns.indexOf(index)] ?? 'notes';
     return target in joinedTargets || targets.indexOf(target) === index ? target : null;
   });

@@ -54,7 +54,7 @@ const refuseIfUnclear = ({ questions }, rows, skipProblems) => {
 /** Imports a file into one case or, without `caseId`, into the register. `preview` stores nothing. */
 export const importContacts = async (viewer, path, { preview, caseId, skipProblems, ...answers }) => {
   await requireAllowed(viewer, caseId);
-  const file = await readInThread(path, { ...answers, country: viewer.organisation.country, today: viewer.today });
+  const file = await readInThread(path, { ...answers, isForOneCase: Boolean(caseId), country: viewer.organisation.country, today: viewer.today });
   if (preview) return describe(file, await planImport(viewer, file.rows, caseId));
 
   const { rows, record } = await inTransaction(async () => {

@@ -11,7 +11,8 @@ import { readTable } from './readTable.js';
 
 const YES = new Set(['yes', 'y', 'x', 'true', '1', 'ja', 'j', 'wahr', '✓', '✔']);
 const NO = new Set(['no', 'n', 'false', '0', 'nein', 'falsch']);
-const NOTHING = /^(?:[-–—?]+|#?n\/a|n\.a\.|null|none|unknown|k\. ?a\.)$/i;
+const NO_VALUE = /^(?:[-–—?]+|#?n\/a|n\.a\.|k\. ?a\.)$/i;
+const NO_VALUE_IN_WORDS = /^(?:null|none|unknown)$/i;
 const LONGEST_EXAMPLE = 60;
 
 const rowSchema = contactEntity.createSchema
@@ -26,11 +27,14 @@ const checkMapping = (mapping, headings) => {
   return mapping;
 };
 
+// Null is also a family name.
+const isPlaceholder = (cell, target) => NO_VALUE.test(cell) || (NO_VALUE_IN_WORDS.test(cell) && !/name$/i.test(target));
+
 const cellsByTarget = (cells, mapping) => {
   const found = {};
   mapping.forEach((target, column) => {
     const cell = cells[column];
-    if (target && cell && !NOTHING.test(cell)) found[target] = found[target] ? found[target] + joinedTargets[target] + cell : cell;
+    if (target && cell && !isPlaceholder(cell, target)) found[target] = found[target] ? found[target] + joinedTargets[target] + cell : cell;
   });
   return found;
 };
@@ -71,9 +75,12 @@ const readRow = (found, country) => {
  * Reads a file without looking at the database. Gives its `columns`, the `questions` that it raises,
  * and `rows` of `{ place, values, problems }`. `mapping`, `dateOrder` and `sheet` are the user's corrections and answers.
  */
-export const readImport = async (bytes, { country, today, mapping: corrected, dateOrder, sheet }) => {
+export const readImport = async (bytes, { country, today, mapping: corrected, dateOrder, sheet, isForOneCase }) => {
   const { headings, headingCount, records, daysLater, question: sheetQuestion } = await readTable(bytes, { sheet });
-  const mapping = corrected ? checkMapping(corrected, headings) : guessMapping(headings);
+  const examples = headings.map((heading, column) => records.find(({ cells }) => cells[column])?.cells[column]);
+  // Address books write dozens of empty columns, which must not take the place of filled ones.
+  const filledHeadings = headings.map((heading, column) => (examples[column] ? heading : ''));
+  const mapping = corrected ? checkMapping(corrected, headings) : guessMapping(filledHeadings, isForOneCase);
   const found = records.map(({ cells }) => cellsByTarget(cells, mapping));
   const birthCells = found.map(({ birthDate }) => birthDate);
   const { dates, question: dateQuestion } = readBirthDates(birthCells, { today, daysLater, answer: dateOrder });
@@ -88,7 +95,7 @@ export const readImport = async (bytes, { country, today, mapping: corrected, da
 
   const columns = headings.map((heading, column) => ({
     heading: heading.slice(0, LONGEST_EXAMPLE) || `Column ${column + 1}`,
-    example: records.find(({ cells }) => cells[column])?.cells[column].slice(0, LONGEST_EXAMPLE) ?? null,
+    example: examples[column]?.slice(0, LONGEST_EXAMPLE) ?? null,
     target: mapping[column],
   }));
   return { columns, rows, questions: [sheetQuestion, dateQuestion].filter(Boolean) };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { contactEntity } from '../../../../common/entities/contacts.js';
 import { importedFields } from '../../../../common/importColumns.js';
-import { contactAudience, requireContactCase } from '../../access/contact.js';
+import { contactAudience } from '../../access/contact.js';
 import { contactImports } from '../../access/contactImport.js';
 import { refuseIfClosed } from '../../access/membership.js';
 import { identifier, joinSql, sql } from '../../db/sql.js';
@@ -72,7 +72,7 @@ export const undoImport = async (viewer, record) => {
   const contacts = await sql`DELETE FROM contacts WHERE "importId" = ${id} RETURNING id, version, "caseId"`.all();
   const caseIds = [...new Set(contacts.map(({ caseId }) => caseId))];
   await requireGrants(viewer, caseIds);
-  if (record.caseId) refuseIfClosed(await requireContactCase(viewer, record.caseId));
+  (await sql`SELECT DISTINCT status FROM cases WHERE id = ANY(${caseIds})`.all()).forEach(refuseIfClosed);
 
   await sql`DELETE FROM contact_grants WHERE "caseId" = ANY(${newCaseIds})`.run();
   // Whatever was added to a case since refers to it, and so keeps it.

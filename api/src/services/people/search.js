@@ -61,11 +61,14 @@ const phoneNumber = (digits) => ({
   holds: (columns) => likeAny(columns, PHONE_COLUMNS, [`%${digits}%`]),
 });
 
+const nobody = { holds: () => sql`FALSE` };
+
 const without = (criterion, other) => ({ ...criterion, holds: (columns) => allOf(sql`NOT ${other.holds(columns)}`, criterion.holds(columns)) });
 
 /** What to list first, and what after it. */
 const criteriaFor = (text, country) => {
   const words = spellingsIn(text).slice(0, MOST_WORDS);
+  if (text.trim() && !words.length) return [nobody];
   const exact = exactWords(words);
   const digits = /\p{L}/u.test(text) ? '' : significantDigits(text, country);
   if (digits.length >= FEWEST_DIGITS) return [phoneNumber(digits), without(exact, phoneNumber(digits))];

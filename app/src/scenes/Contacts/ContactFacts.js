@@ -18,11 +18,13 @@ const Fact = ({ contact, name, bold }) => (
 const ContactFacts = ({ contact, highlighted }) => {
   const filled = (names) => names.filter((name) => contact[name]);
   const details = filled(['organisation', 'email', 'address', 'notes']);
+  const numbers = filled(['phone', 'secondPhone']);
+  if (!numbers.length && !details.length) return <Text color="muted">There is no number or address to show.</Text>;
   const style = highlighted && { backgroundColor: colors.tint };
 
   return (
     <>
-      {filled(['phone', 'secondPhone']).map((name) => (
+      {numbers.map((name) => (
         <Card key={name} style={style}>
           <Row spread>
             <Fact bold contact={contact} name={name} />

@@ -1,4 +1,5 @@
 import { mdiAccountSearchOutline, mdiContactsOutline } from '@mdi/js';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import Empty from '../../components/Empty';
 import SearchInput from '../../components/inputs/SearchInput';
@@ -12,6 +13,8 @@ import PersonRow from './PersonRow';
 const People = () => {
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
+  // While a contact covers the list, its reload would only delay that contact's.
+  const query = usePeople(search, { enabled: useIsFocused() });
   const empty = search ? (
     <Empty icon={mdiAccountSearchOutline} message="Nobody matches." hint="Try part of a name, a role, an organisation or a phone number." />
   ) : (
@@ -32,7 +35,7 @@ const People = () => {
         />
       }
     >
-      <PagedList query={usePeople(search)} empty={empty} renderRow={(person) => <PersonRow withCase person={person} />} />
+      <PagedList query={query} empty={empty} renderRow={(person) => <PersonRow withCase person={person} />} />
     </Screen>
   );
 };
