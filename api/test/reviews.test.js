@@ -181,9 +181,11 @@ test.each([
 
 test("the case's PDF holds the goals, and the client's copy no rating from an entry that it leaves out", async () => {
   await rate(0, '2031-01-01', { note: 'A start.' });
-  await write('Among ourselves.', { notForClient: true, goalRatings: [{ goalId: goal.id, value: 2, note: 'A worry.' }] });
-  expect(await textAt(`/cases/${caseId}/export`)).toMatch(/Keep appointments.*0 · rated by Anna Keller A start\..*A worry\./);
+  const ratedWith = (note) => [{ goalId: goal.id, value: 2, note }];
+  const { id: amendsId } = await write('Among ourselves.', { notForClient: true, goalRatings: ratedWith('A worry.') });
+  await anna.post('/entries', { amendsId, type: 'daily', text: 'More.', state: 'final', goalRatings: ratedWith('Another worry.') });
+  expect(await textAt(`/cases/${caseId}/export`)).toMatch(/Keep appointments.*0 · rated by Anna Keller A start\..*Another worry\./);
   const copy = await textAt(`/cases/${caseId}/export?audience=client`);
   expect(copy).toContain('A start.');
-  expect(copy).not.toContain('A worry.');
+  expect(copy).not.toContain('worry');
 });

@@ -10,7 +10,9 @@ const margin = { left: 28, right: 4, top: 10, bottom: 28 };
 const INSET = 10;
 const ROOM_FOR_A_MARKER = 10;
 const AVERAGING_WIDTH = 18;
+const MOST_STRIPS = 24;
 const ROOM_FOR_A_TICK = 46;
+const MOST_TICKS = 8;
 const LABEL_GAP = 6;
 
 /** A generous guess at the width of an axis label, which is 12 units high. */
@@ -22,7 +24,7 @@ const scale = (from, to, start, end) => (value) => (from === to ? (start + end) 
 
 // A line through hundreds of ratings is a solid block, so each strip of the plot gets one point.
 const averaged = (points, width) => {
-  const stripWidth = Math.max(AVERAGING_WIDTH, width / 50);
+  const stripWidth = Math.max(AVERAGING_WIDTH, width / MOST_STRIPS);
   const strips = new Map();
   for (const point of points) {
     const strip = Math.floor((point.x - points[0].x) / stripWidth);
@@ -62,7 +64,7 @@ export const layOutChart = ({ series, width, height, offsetAt }) => {
     return { ...line, points, corners, isAveraged, path: linePath(corners) };
   });
 
-  const ticks = timeTicks({ from, to, offsetAt, most: Math.min(12, Math.max(2, room / ROOM_FOR_A_TICK)) }).map(({ at, label }) => {
+  const ticks = timeTicks({ from, to, offsetAt, most: Math.min(MOST_TICKS, Math.max(2, room / ROOM_FOR_A_TICK)) }).map(({ at, label }) => {
     const half = labelWidth(label) / 2;
     return { at, label, x: xOf(at), labelX: Math.min(Math.max(xOf(at), half), width - half) };
   });

@@ -23,7 +23,7 @@ export const openReviewDraft = (start, { read, adopt }) => {
   let base = pick(start, writableKeys);
 
   const changesTo = (keys) => changesFrom(base, pick(read(), keys));
-  const isUnsaved = () => stored?.state !== 'final' && Object.keys(changesTo(writableKeys)).length > 0;
+  const isUnsaved = () => Object.keys(changesTo(writableKeys)).length > 0;
 
   /** Takes in the server's record, given the values that it was expected to hold. Where both sides wrote, both texts are kept. */
   const takeIn = (record, expected) => {

@@ -21,7 +21,7 @@ const ScalePicker = ({ label, value, onChange, lowLabel, highLabel, tone = 'staf
   const [width, setWidth] = useState(0);
   const least = Math.max(TOUCH_SIZE, 34 * scale);
   const columns = width ? ([11, 6, 4].find((count) => count * (least + GAP) - GAP <= width) ?? 3) : 6;
-  const endStyle = { flex: 1, fontSize: 13 * scale, lineHeight: 18 * scale };
+  const endStyle = { fontSize: 13 * scale, lineHeight: 18 * scale };
 
   const renderChoice = (choice) => {
     const isChosen = choice === value;
@@ -52,7 +52,7 @@ const ScalePicker = ({ label, value, onChange, lowLabel, highLabel, tone = 'staf
         ))}
       </Column>
       {lowLabel || highLabel ? (
-        <Row top gap={16}>
+        <Row top spread gap={16}>
           <Text variant="small" style={endStyle} children={lowLabel ? `0 = ${lowLabel}` : null} />
           <Text variant="small" style={[endStyle, { textAlign: 'right' }]} children={highLabel ? `10 = ${highLabel}` : null} />
         </Row>

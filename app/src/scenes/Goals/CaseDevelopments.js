@@ -2,7 +2,7 @@ import { mdiChartLine, mdiTable } from '@mdi/js';
 import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { addDays } from '../../../../common/dates.js';
-import { ofPerspective } from '../../../../common/goalProgress.js';
+import { ofPerspective, perspectives } from '../../../../common/goalProgress.js';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Picker from '../../components/inputs/Picker';
@@ -18,7 +18,8 @@ import RatingChart from './RatingChart';
 import RatingsTable from './RatingsTable';
 import ReviewButton from './ReviewButton';
 
-const ALL_GOALS = 'all';
+const MOST_WIDTH = 1160;
+const ONE_ROW_FROM = 740;
 const periods = [
   { value: 0, label: 'All' },
   { value: 365, label: '1 year' },
@@ -26,60 +27,65 @@ const periods = [
   { value: 31, label: '1 month' },
 ];
 
+const firstView = (points) => {
+  if (new Set(points.map(({ goalId }) => goalId)).size === 1) return points[0].goalId;
+  return ofPerspective(points, 'staff').length < 2 && ofPerspective(points, 'client').length > 1 ? 'client' : 'staff';
+};
+
 // A comparison shows one perspective at a time, since a line through both would be nobody's view.
-const firstPerspective = (points) => (ofPerspective(points, 'staff').length < 2 && ofPerspective(points, 'client').length > 1 ? 'client' : 'staff');
+const viewsOf = (goals, points, client) => {
+  const comparisons = ofPerspective(points, 'client').length
+    ? [
+        { value: 'staff', label: 'All goals, rated by staff' },
+        { value: 'client', label: `All goals, rated by ${client}` },
+      ]
+    : [{ value: 'staff', label: 'All goals' }];
+  return [...comparisons, ...goals.map((goal) => ({ value: goal.id, label: titleOf(goal) }))];
+};
 
+/** The `view` is a goal's id, or the perspective in which all goals are compared. */
 const Developments = ({ theCase, goals, points, width }) => {
-  const [choices, setChoices] = useState({ days: 0, asTable: false });
-  const choose = (key) => (value) => setChoices({ ...choices, [key]: value });
+  const [chosenView, setView] = useState();
+  const [days, setDays] = useState(0);
+  const [asTable, setAsTable] = useState(false);
 
-  const ratedIds = new Set(points.map((point) => point.goalId));
-  const { days, asTable, view = ratedIds.size === 1 ? points[0].goalId : ALL_GOALS, perspective = firstPerspective(points) } = choices;
-  const isComparison = view === ALL_GOALS;
-  const from = days ? instantOf(addDays(today(), -days)) : undefined;
   const client = clientOf(theCase);
-  const series = useMemo(() => {
-    const shown = points.filter((point) => !(point.at < from) && (isComparison ? point.perspective === perspective : point.goalId === view));
-    return isComparison ? seriesByGoal(shown, goals) : seriesByPerspective(shown, client);
-  }, [points, goals, from, isComparison, perspective, view, client]);
-
-  const views = [{ value: ALL_GOALS, label: 'All goals' }, ...goals.map((goal) => ({ value: goal.id, label: titleOf(goal) }))];
+  const views = viewsOf(goals, points, client);
   const labelOf = (value) => views.find((option) => option.value === value)?.label;
-  const voices = [
-    { value: 'staff', label: 'Staff' },
-    { value: 'client', label: client },
-  ];
+  const view = labelOf(chosenView) ? chosenView : firstView(points);
+  const isComparison = perspectives.includes(view);
+  const from = days ? instantOf(addDays(today(), -days)) : undefined;
+  const series = useMemo(() => {
+    const shown = points.filter(({ at, perspective, goalId }) => (!from || at >= from) && (perspective === view || goalId === view));
+    return isComparison ? seriesByGoal(shown, goals) : seriesByPerspective(shown, client);
+  }, [points, goals, from, isComparison, view, client]);
+
+  const isRoomy = width >= ONE_ROW_FROM;
+  const periodTabs = <PillTabs onSheet fill label="Period" options={periods} value={days} onChange={setDays} />;
+  const toolbar = (
+    <>
+      <Row gap={10}>
+        <Column grow>
+          <Picker label="Goal" options={views} value={view} onChange={setView} />
+        </Column>
+        {isRoomy ? periodTabs : null}
+        <Button
+          iconOnly={!isRoomy}
+          kind="outlined"
+          icon={asTable ? mdiChartLine : mdiTable}
+          label={asTable ? 'Show as chart' : 'Show as table'}
+          onPress={() => setAsTable(!asTable)}
+        />
+      </Row>
+      {isRoomy ? null : periodTabs}
+    </>
+  );
 
   return (
     <>
-      {points.length ? (
-        <>
-          <Row>
-            <Column grow>
-              <Picker label="Goal" options={views} value={view} onChange={choose('view')} />
-            </Column>
-            <Button
-              iconOnly={width < 500}
-              kind="outlined"
-              icon={asTable ? mdiChartLine : mdiTable}
-              label={asTable ? 'Show as chart' : 'Show as table'}
-              onPress={() => choose('asTable')(!asTable)}
-            />
-          </Row>
-          <Row wrap spread>
-            <PillTabs onSheet label="Period" options={periods} value={days} onChange={choose('days')} />
-            {isComparison && points.some((point) => point.perspective === 'client') ? (
-              <PillTabs onSheet label="Whose ratings" options={voices} value={perspective} onChange={choose('perspective')} />
-            ) : null}
-          </Row>
-        </>
-      ) : null}
+      {points.length ? toolbar : null}
       {asTable ? (
-        <RatingsTable
-          theCase={theCase}
-          filter={isComparison ? { from, perspective } : { from, goalId: view }}
-          titleOfGoal={isComparison && labelOf}
-        />
+        <RatingsTable theCase={theCase} filter={{ from, [isComparison ? 'perspective' : 'goalId']: view }} titleOfGoal={isComparison && labelOf} />
       ) : (
         <RatingChart
           series={series}
@@ -87,10 +93,10 @@ const Developments = ({ theCase, goals, points, width }) => {
           label={`Ratings: ${labelOf(view)}`}
           theCase={theCase}
           emptyHint={days ? 'Choose a longer period.' : 'A line appears with the second rating. Add ratings under Goals.'}
-          onOpen={isComparison ? choose('view') : undefined}
+          onOpen={isComparison ? setView : undefined}
         />
       )}
-      <ReviewButton theCase={theCase} />
+      <ReviewButton theCase={theCase} style={isRoomy && { alignSelf: 'flex-start' }} />
     </>
   );
 };
@@ -102,8 +108,8 @@ const CaseDevelopments = ({ theCase }) => {
   // A covered screen reports no width.
   const measure = ({ nativeEvent: { layout } }) => layout.width && setWidth(Math.floor(layout.width));
   return (
-    <ScrollView contentContainerStyle={useContentStyle()}>
-      <Column gap={10} onLayout={measure}>
+    <ScrollView contentContainerStyle={useContentStyle(MOST_WIDTH)}>
+      <Column testID="developments" gap={10} onLayout={measure}>
         <Loaded query={pointsQuery}>
           {(points) => (
             <Loaded query={goalsQuery}>

@@ -32,7 +32,7 @@ const Ratings = ({ goal, theCase }) => (
 const Entries = ({ goal }) => (
   <PagedList
     query={entries.usePages({ ...finalEntries, caseId: goal.caseId, goalId: goal.id, enteredInError: false })}
-    renderRow={(entry) => <EntryCard entry={entry} withDate />}
+    renderRow={(entry) => <EntryCard entry={entry} inFile />}
     empty={<Empty message="No entries about this goal yet." hint="Link the goal when you write an entry." />}
   />
 );

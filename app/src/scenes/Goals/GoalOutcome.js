@@ -2,6 +2,8 @@ import { mdiFlagCheckered } from '@mdi/js';
 import { useState } from 'react';
 import { goalEntity } from '../../../../common/entities/goals.js';
 import * as field from '../../../../common/fields.js';
+import { countOf } from '../../../../common/text.js';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Field from '../../components/forms/Field';
 import Form from '../../components/forms/Form';
@@ -43,6 +45,9 @@ const GoalOutcome = ({ goal, theCase }) => {
         <Form fields={fields} schema={schema} initialValues={{ statusNote: '' }} onSubmit={save}>
           <FormDialog title={outcomes[status].title} saveLabel={outcomes[status].saveLabel} onClose={close}>
             <Field name="statusNote" autoFocus hint={outcomes[status].hint} />
+            {goal.openActionCount ? (
+              <Banner tone="grey" message={`It has ${countOf(goal.openActionCount, 'open action')}, left for you to tick off or delete.`} />
+            ) : null}
           </FormDialog>
         </Form>
       ) : null}

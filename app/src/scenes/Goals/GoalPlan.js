@@ -17,6 +17,7 @@ import GoalTags from './GoalTags';
 import QuickRating from './QuickRating';
 
 const { fields } = goalEntity;
+const FITS_IN_HEADER = 26;
 
 const Fact = ({ label, text }) =>
   text ? (
@@ -39,6 +40,7 @@ const GoalPlan = ({ goal, theCase }) => {
     <>
       <Card>
         <GoalTags goal={goal} />
+        <Fact label={fields.title.label} text={goal.title?.length > FITS_IN_HEADER && goal.title} />
         <Fact label={fields.indicator.label} text={goal.indicator} />
         <Fact label={fields.targetDate.label} text={goal.targetDate && formatDate(goal.targetDate)} />
         <Fact

@@ -58,7 +58,7 @@ const placeOf = ({ nativeEvent }) => ({ x: nativeEvent.locationX ?? nativeEvent.
 
 /**
  * Draws a laid-out `chart`. To a keyboard and a screen reader it is a slider over the ratings: `selection` is the chosen
- * `point` with its `index` among `count` and its `text`, and `onStep(by)` moves it.
+ * `point` with its `line`, its `index` among `count` and its `text`, and `onStep(by)` moves it.
  */
 const LineChart = ({ chart, width, height, label, selection, onSelect, onStep }) => {
   const pointAt = (reach) => (event) => {
@@ -90,6 +90,7 @@ const LineChart = ({ chart, width, height, label, selection, onSelect, onStep })
       <View style={{ pointerEvents: 'none' }} aria-hidden>
         <Svg width={width} height={height}>
           <Drawing chart={chart} />
+          <Path d={markerPath(selection.line.shape, selection.point, 4.5)} fill={selection.line.color} />
           <Circle cx={selection.point.x} cy={selection.point.y} r={9} fill="none" stroke={colors.text} strokeWidth={1.5} />
         </Svg>
       </View>

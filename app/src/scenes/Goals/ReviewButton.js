@@ -5,10 +5,18 @@ import { can } from '../../../../common/rights.js';
 import Button from '../../components/Button';
 import { useRights } from '../../services/signInState';
 
-const ReviewButton = ({ theCase }) => {
+const ReviewButton = ({ theCase, style }) => {
   const navigation = useNavigation();
   if (!can(useRights(), reviewEntity)) return null;
-  return <Button kind="outlined" icon={mdiFilePdfBox} label="Review report" onPress={() => navigation.navigate('Reviews', { caseId: theCase.id })} />;
+  return (
+    <Button
+      style={style}
+      kind="outlined"
+      icon={mdiFilePdfBox}
+      label="Review report"
+      onPress={() => navigation.navigate('Reviews', { caseId: theCase.id })}
+    />
+  );
 };
 
 export default ReviewButton;

@@ -1,9 +1,8 @@
 import { comparisonStyle, perspectiveStyles } from '../../../../common/chart/shapes.js';
 import { ofPerspective } from '../../../../common/goalProgress.js';
 import colors from '../../utils/colors';
+import { seriesColors } from '../../utils/seriesColors';
 import { titleOf } from './planning';
-
-const goalColors = [colors.accent, colors.series1, colors.series2, colors.series3, colors.series4, colors.series5];
 
 /** One goal: a line for the staff and one for the client. */
 export const seriesByPerspective = (points, client) =>
@@ -17,7 +16,7 @@ export const seriesByGoal = (points, goals) =>
   goals.map((goal, index) => ({
     key: goal.id,
     label: titleOf(goal),
-    color: goalColors[index % goalColors.length],
+    color: seriesColors[index % seriesColors.length],
     ...comparisonStyle(index),
     points: points.filter(({ goalId }) => goalId === goal.id),
   }));
