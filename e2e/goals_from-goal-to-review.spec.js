@@ -170,3 +170,27 @@ test('a role that sees one field of each record gets working screens with nothin
   await tab(page, 'Ratings').click();
   await showsOnly('Going well.');
 });
+
+test('an agreement whose answer is lost is stored once, and can be given to someone else and deleted', async ({ org, device }) => {
+  const { worker, theCase } = await caseWithGoals(org);
+  const page = await device(worker, `/agreements/${theCase.id}`);
+  await page.route('**/api/actions', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await input(page, 'New agreement').fill('No phone at dinner');
+  await button(page, 'Add').click();
+  await expect(checkbox(page, 'No phone at dinner')).toBeVisible();
+  await expect(input(page, 'New agreement')).toHaveValue('No phone at dinner');
+  await input(page, 'New agreement').fill('No phone at meals');
+  await button(page, 'Add').click();
+
+  await button(page, 'Edit “No phone at meals”').click();
+  await button(page.getByRole('dialog'), 'Responsible: Me').click();
+  await page.getByRole('radio', { name: 'Someone else' }).click();
+  await input(page, 'Name of the person').fill('Sabine Brandt');
+  await button(page, 'Save').click();
+  await expect(screenOf(page).getByRole('checkbox')).toHaveText([/No phone at mealsSabine Brandt/]);
+
+  await button(page, 'Edit “No phone at meals”').click();
+  await button(page, 'Delete action').click();
+  await button(page, 'Delete').click();
+  await expect(screenOf(page).getByText(/^Nothing is open/)).toBeVisible();
+});

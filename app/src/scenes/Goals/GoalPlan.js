@@ -1,4 +1,3 @@
-import styled from 'styled-components/native';
 import { formatDate } from '../../../../common/dates.js';
 import { actionEntity, goalEntity, ratingEntity } from '../../../../common/entities/goals.js';
 import { can } from '../../../../common/rights.js';
@@ -7,9 +6,8 @@ import Column from '../../components/Column';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { useRights } from '../../services/signInState';
-import colors from '../../utils/colors';
-import { radius } from '../../utils/theme';
 import { dateOf, formatDay } from '../../utils/time';
+import VoiceBox from '../Together/VoiceBox';
 import ActionPlan from './ActionPlan';
 import { clientOf, useMayChange } from './planning';
 import GoalOutcome from './GoalOutcome';
@@ -52,10 +50,10 @@ const GoalPlan = ({ goal, theCase }) => {
           text={goal.statusNote}
         />
         {goal.clientWording ? (
-          <OwnWords>
+          <VoiceBox>
             <Text variant="small" bold color="clientDark" children={`In ${clientOf(theCase)}’s words`} />
             <Text selectable>{goal.clientWording}</Text>
-          </OwnWords>
+          </VoiceBox>
         ) : null}
       </Card>
       {may(ratingEntity, 'value') && !hasEnded ? (
@@ -72,13 +70,5 @@ const GoalPlan = ({ goal, theCase }) => {
     </>
   );
 };
-
-const OwnWords = styled.View`
-  padding: 10px 12px;
-  border-radius: ${radius.input}px;
-  border-left-width: 3px;
-  border-left-color: ${colors.client};
-  background-color: ${colors.clientTint};
-`;
 
 export default GoalPlan;
