@@ -1,18 +1,13 @@
-import { daysBetween } from '../../../../common/dates.js';
 import { entryEntity } from '../../../../common/entities/entries.js';
+import { describeLateness } from '../../../../common/entryRules.js';
 import { listAnswers } from '../../../../common/procedures.js';
-import { countOf } from '../../../../common/text.js';
 import { dateIn, formatInstantIn } from '../../utils/zonedTime.js';
 import { clientVoiceBlocks } from '../clientVoicePdf.js';
 import { box, dotted, facts, heading, listed, paragraph, rule, together } from './blocks.js';
 
 const when = (instant, viewer) => instant !== undefined && formatInstantIn(instant, viewer.organisation.timeZone);
 
-const writtenLater = ({ occurredAt, finalizedAt }, { organisation: { timeZone } }) => {
-  if (occurredAt === undefined || finalizedAt === undefined) return null;
-  const days = daysBetween(dateIn(occurredAt, timeZone), dateIn(finalizedAt, timeZone));
-  return days > 0 && `written ${countOf(days, 'day')} later`;
-};
+const writtenLater = (entry, viewer) => describeLateness(entry, (instant) => dateIn(instant, viewer.organisation.timeZone));
 
 export const describeRemoval = ({ removed, removedByName }) => removed && (removedByName ? `removed by ${removedByName}` : 'removed');
 
