@@ -10,6 +10,11 @@ const events = ['contact.updated', 'case.changed'];
 
 export const contacts = recordsAt('/contacts', contactEntity, events);
 
+// Few at a time, since a live change draws them all again.
+const CHANGES_PER_PAGE = 6;
+
+export const useContactHistory = (id) => usePages(`/contacts/${id}/history`, { limit: CHANGES_PER_PAGE }, { events });
+
 /** Contacts and clients that match a search, or all of them. */
 export const usePeople = (q, options) => usePages('/people', { q: q || undefined }, { events, keepPrevious: true, ...options });
 

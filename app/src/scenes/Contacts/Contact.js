@@ -12,7 +12,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Tag from '../../components/Tag';
-import { contacts } from '../../queries/contacts';
+import { contacts, useContactHistory } from '../../queries/contacts';
 import ApprovalCard from './ApprovalCard';
 import CallingRestriction from './CallingRestriction';
 import ContactActions from './ContactActions';
@@ -26,7 +26,7 @@ const { fields } = contactEntity;
 const Contact = ({ route, navigation }) => {
   const { contactId } = route.params;
   const query = contacts.useOne(contactId);
-  const history = contacts.useHistory(contactId);
+  const history = useContactHistory(contactId);
   const contact = query.data;
   const { grant, mayAsk, mayEdit, mayArchive, mayChange } = useContactRights(contact?.caseId, contact?.caseStatus);
   const justChanged = useJustChanged(contact ?? {});
