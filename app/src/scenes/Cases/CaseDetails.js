@@ -1,4 +1,4 @@
-import { mdiEyeOutline, mdiHistory } from '@mdi/js';
+import { mdiEyeOutline, mdiHistory, mdiTextBoxCheckOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../../../common/dates.js';
 import { can } from '../../../../common/rights.js';
@@ -38,6 +38,16 @@ const CaseDetails = () => {
         <CaseStaff theCase={theCase} />
         <CaseGroups theCase={theCase} />
         <Card rows>
+          {theCase.isMember ? (
+            <ListRow
+              bold
+              role="link"
+              icon={mdiTextBoxCheckOutline}
+              title="Catch up"
+              subtitle="Summary, warnings and what is under way"
+              onPress={open('CatchUp')}
+            />
+          ) : null}
           <ListRow bold role="link" icon={mdiHistory} title="History" subtitle="Earlier versions of these details" onPress={open('CaseHistory')} />
           {theCase.isMember || can(rights, 'admin.log') ? (
             <ListRow

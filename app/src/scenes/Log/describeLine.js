@@ -15,6 +15,8 @@ const ownSentences = {
   assigned: ({ userName, recordName }) => `${userName} assigned ${recordName}`,
   unassigned: ({ userName, recordName }) => (userName ? `${userName} took ${recordName} off the case` : `The assignment of ${recordName} ran out`),
   'exported for the client': ({ userName }) => `${userName} exported the client's copy`,
+  imported: ({ userName }) => `${userName} imported contacts`,
+  'import undone': ({ userName }) => `${userName} undid an import of contacts`,
   'changed password': ({ userName }) => `${userName} changed their password`,
   'reset password': ({ recordName }) => `The server's operator reset the password of ${recordName}`,
 };
