@@ -13,7 +13,7 @@ export const pictureKinds = ['image/jpeg', 'image/png', 'image/webp', 'image/gif
 export const FILE_TOO_LARGE = `This file is over the limit of ${limits.fileBytes / MEGABYTE} MB.`;
 
 /** "340 kB", "2.4 MB" */
-export const formatBytes = (bytes) => (bytes < 1000 * 1024 ? `${Math.ceil(bytes / 1024)} kB` : `${(bytes / MEGABYTE).toFixed(1)} MB`);
+export const formatBytes = (bytes) => (bytes < 1000 * 1024 ? `${Math.ceil(bytes / 1024)}\u00a0kB` : `${(bytes / MEGABYTE).toFixed(1)}\u00a0MB`);
 
 export const mayUpload = (rights) => ['file.name', 'file.storagePath'].every((key) => can(rights, key, 'write'));
 

@@ -51,6 +51,7 @@ beforeAll(async () => {
     attachmentIds: await attach(caseId, 'court-order.pdf'),
     goalRatings: [{ goalId: goal.id, value: 2, note: 'Shaken by the news' }],
   });
+  await write(undefined, 'It was his brother.', { amendsId: marked.id, goalRatings: [{ goalId: goal.id, value: 4, note: 'Relieved' }] });
   const mistake = await write(caseId, 'About another child.', { attachmentIds: await attach(caseId, 'other-child.pdf') });
   await write(undefined, 'Wrong client.', { amendsId: mistake.id, enteredInError: true });
   await write(caseId, 'Only a draft.', { state: 'draft', attachmentIds: await attach(caseId, 'unfinished.pdf') });
@@ -61,7 +62,7 @@ beforeAll(async () => {
 const forEveryone = ['1 Mar 2011', 'Lindenweg 4', 'Canal School', 'Sabine Brandt', 'Five days a week', 'Visit in March.', 'It was a Tuesday.'];
 const alsoForEveryone = ['Intake Mood 0 of 10', 'report.pdf', 'consent.pdf'];
 const forStaff = ['Prefers texts.', 'Dog bites', 'Often late', 'Ida Neighbour', 'The father was seen.', 'court-order.pdf', 'Shaken by the news'];
-const alsoForStaff = ['Private correction.', 'memo.pdf', "Not for the client's copy"];
+const alsoForStaff = ['Private correction.', 'memo.pdf', 'It was his brother.', 'Relieved', "Not for the client's copy"];
 const forNobody = ['About another child.', 'Wrong client.', 'other-child.pdf', 'Only a draft.', 'unfinished.pdf'];
 const shared = [...forEveryone, ...alsoForEveryone];
 const everything = [...shared, ...forStaff, ...alsoForStaff, ...forNobody];

@@ -40,9 +40,11 @@ export const readContacts = (viewer, caseId, where) =>
 
 // Read from the table, so that a mark holds also for a worker whose role hides it.
 const leftOutIds = async (caseId, { forClient, leaveOutEntryIds }) => {
-  const isLeftOut = anyOf(sql`"enteredInError"`, forClient && sql`"notForClient"`);
-  const marked = await sql`SELECT id FROM entries WHERE "caseId" = ${caseId} AND state = 'final' AND ${isLeftOut}`.all();
-  return new Set([...marked.map(({ id }) => id), ...leaveOutEntryIds]);
+  const finals = sql`SELECT id FROM entries WHERE "caseId" = ${caseId} AND state = 'final'`;
+  const marked = await sql`${finals} AND ${anyOf(sql`"enteredInError"`, forClient && sql`"notForClient"`)}`.all();
+  const ids = [...marked.map(({ id }) => id), ...leaveOutEntryIds];
+  const amendments = await sql`${finals} AND "amendsId" = ANY(${ids})`.all({ replan: true });
+  return new Set([...ids, ...amendments.map(({ id }) => id)]);
 };
 
 const gatherEntries = async (viewer, caseId, { period, leftOut, has }) => {

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
+import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
-import colors from '../../utils/colors';
-import { radius, TOUCH_SIZE } from '../../utils/theme';
 import { describeRemoval, iconOf, nameOf } from './describeFile';
 
 const AttachmentList = ({ attachments }) => {
@@ -20,27 +17,19 @@ const AttachmentList = ({ attachments }) => {
             <Text variant="small">{`${nameOf(file)} · ${describeRemoval(file)}`}</Text>
           </Row>
         ) : (
-          <Chip key={file.id} aria-label={`Attachment ${nameOf(file)}`} onPress={() => navigation.navigate('File', { fileId: file.id })}>
-            <Icon path={iconOf(file)} size={18} color="accent" />
-            <Text variant="small" bold color="accent" numberOfLines={2}>
-              {nameOf(file)}
-            </Text>
-          </Chip>
+          <Button
+            key={file.id}
+            small
+            kind="outlined"
+            icon={iconOf(file)}
+            label={nameOf(file)}
+            aria-label={`Attachment ${nameOf(file)}`}
+            onPress={() => navigation.navigate('File', { fileId: file.id })}
+          />
         )
       )}
     </Row>
   );
 };
-
-const Chip = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 6px;
-  max-width: 100%;
-  min-height: ${TOUCH_SIZE}px;
-  padding: 4px 12px;
-  border-radius: ${radius.input}px;
-  background-color: ${colors.sheet};
-`;
 
 export default AttachmentList;

@@ -36,7 +36,8 @@ const renderFile = (file) => (
 const FilesSection = ({ caseId, groupId, readOnly }) => {
   const place = { caseId, groupId };
   const owner = caseId ?? groupId;
-  const query = files.usePages(place);
+  // An entry that is marked as made in error takes its attachments off the list.
+  const query = files.usePages(place, { events: ['file.changed', 'entry.changed'] });
   const uploads = useUploads(owner);
   const isWide = useIsWide();
   const mayAdd = mayUpload(useRights()) && !readOnly;
