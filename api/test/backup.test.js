@@ -120,7 +120,7 @@ describe('a backup of a server that is in use', () => {
   });
 
   test('can be made of a stopped server too, and restored on the database of this run', async () => {
-    const [, file] = (await run(['backup'], stopped)).stdout.match(/MB\): (.*)\n$/);
+    const [, file] = (await run(['backup'], stopped)).stdout.match(/B\): (.*)\n$/);
     expect(path.dirname(file)).toBe(path.join(stopped.DATA_DIR, 'backups'));
     const target = await newSettings();
     expect(await run(['restore', file], target)).toMatchObject({ code: 0 });

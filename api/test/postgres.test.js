@@ -135,7 +135,7 @@ const { newFolder, start, run } = useInstallations();
 
   test('a user who only owns the database can restore into it', async () => {
     await postgres.asSuperuser('CREATE DATABASE restored OWNER socialwork');
-    const [, file] = (await run(['backup'], settings)).stdout.match(/MB\): (.*)\n$/);
+    const [, file] = (await run(['backup'], settings)).stdout.match(/B\): (.*)\n$/);
     const target = { DATA_DIR: newFolder(), DATABASE_URL: postgres.url.replace(/\w+$/, 'restored') };
     expect(await run(['restore', file], target)).toMatchObject({ code: 0, stderr: '' });
   });
