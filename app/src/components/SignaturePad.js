@@ -10,6 +10,13 @@ import { useStrokes } from './useStrokes';
 
 const surface = Platform.select({ web: { touchAction: 'none', userSelect: 'none', cursor: 'crosshair' } });
 
+// Despite `touchAction`, Chromium takes a quick stroke for a fling, and then swallows the next tap.
+const keepTouches = Platform.select({
+  web: (pad) => {
+    pad?.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
+  },
+});
+
 /** `value` is a list of strokes, or null. It can be mere dots: check it with `isSignature`. `scale` enlarges the words. */
 const SignaturePad = ({ label = 'Sign here', value, onChange, invalid, scale = 1 }) => {
   const { strokes, handlers } = useStrokes(value ?? [], onChange);
@@ -27,7 +34,14 @@ const SignaturePad = ({ label = 'Sign here', value, onChange, invalid, scale = 1
           </Text>
         </Clear>
       </Row>
-      <View accessible role="img" aria-label={value?.length ? 'Signature pad, drawn on' : 'Signature pad, empty'} style={surface} {...handlers}>
+      <View
+        ref={keepTouches}
+        accessible
+        role="img"
+        aria-label={value?.length ? 'Signature pad, drawn on' : 'Signature pad, empty'}
+        style={surface}
+        {...handlers}
+      >
         <Baseline style={{ pointerEvents: 'none' }} />
         <Signature strokes={strokes} lineWidth={3.5} />
       </View>

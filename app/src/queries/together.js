@@ -14,8 +14,8 @@ export const useVisit = () => useData('/together', undefined, { staleTime: Infin
 export const dropEmptyDraft = (entryId, token) => api.delete(`/entries/${entryId}`, undefined, { token }).catch(() => {});
 
 /** Hands the device over for `purpose.choice`. With `isNewDraft` the draft is made first, and dropped again if the device stays. */
-export const startVisit = async ({ occurredAt, ...purpose }) => {
-  const { choice, caseId, isNewDraft } = purpose;
+export const startVisit = async ({ isNewDraft, occurredAt, ...purpose }) => {
+  const { choice, caseId } = purpose;
   if (isNewDraft) await entries.create({ id: choice.entryId, caseId, type: 'daily', occurredAt });
   let isLocked = false;
   try {

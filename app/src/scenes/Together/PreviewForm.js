@@ -1,6 +1,7 @@
 import { mdiLockOutline } from '@mdi/js';
 import { useState } from 'react';
 import { isAnswered } from '../../../../common/clientVoice.js';
+import { isWorthKeeping } from '../../../../common/entryRules.js';
 import { limits } from '../../../../common/limits.js';
 import { describeAgreement, namesIn, readBackSections } from '../../../../common/readBack.js';
 import { isBlank } from '../../../../common/text.js';
@@ -46,7 +47,7 @@ const PreviewForm = ({ offer, caseId, draft, occurredAt }) => {
 
   const shownIds = (items) => items.filter(({ isShown }) => isShown).map(({ id }) => id);
   const choice = { entryId, displayName, goalIds: shownIds(goals), actionIds: shownIds(actions) };
-  const start = () => startVisit({ choice, caseId, isNewDraft: !draft, occurredAt });
+  const start = () => startVisit({ choice, caseId, isNewDraft: !draft, startsEmpty: !draft || !isWorthKeeping(draft), occurredAt });
 
   return (
     <Screen

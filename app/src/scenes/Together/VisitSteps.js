@@ -99,7 +99,7 @@ const VisitSteps = ({ opened, purpose }) => {
 
   const isWarning = at < answerAt && isAnswered(input) && !acceptsLapse;
   const { body, buttons, ...frame } = at > answerAt ? lastPage() : isWarning ? lapseWarning() : stepPage(pages[at]);
-  const isThrownAway = purpose.isNewDraft && isEmptyVisit(values) && !visit.entry.hasEarlierAnswers;
+  const isThrownAway = purpose.startsEmpty && isEmptyVisit(values) && !visit.entry.hasEarlierAnswers;
   const isLost = failure && !['offline', 'token_expired'].includes(failure.code);
 
   return (
