@@ -51,7 +51,7 @@ export const openDraft = (start) => {
   const isUnsaved = () => {
     const { values, base, stored } = state.get();
     if (!stored) return mayExist || isWorthKeeping(values);
-    return stored.state === 'draft' && !same(base, values);
+    return stored.state === 'draft' && (unanswered.length > 0 || !same(base, values));
   };
 
   const wasSent = (key, value) => unanswered.some((sent) => same(sent[key], value));
