@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { isBlank } from '../../../../common/text.js';
 import TextInput from './TextInput';
 
+const MOST_SHOWN_LINES = 12;
+
 const linesOf = (text) =>
   text
     .split('\n')
@@ -15,7 +17,8 @@ const LinesInput = ({ value, onChange, options, clearable, ...props }) => {
     setTyped(text);
     onChange(linesOf(text));
   };
-  return <TextInput multiline {...props} value={typed} onChange={type} />;
+  const shownLines = Math.min(MOST_SHOWN_LINES, Math.max(3, typed.split('\n').length + 1));
+  return <TextInput multiline style={{ minHeight: 24 * (shownLines + 1) }} {...props} value={typed} onChange={type} />;
 };
 
 export default LinesInput;

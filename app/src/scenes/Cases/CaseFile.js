@@ -1,5 +1,6 @@
 import { mdiCardAccountDetailsOutline, mdiLockOutline, mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import Banner from '../../components/Banner';
@@ -28,6 +29,8 @@ const CaseFile = ({ theCase, section }) => {
   const rights = useRights();
   const isWide = useIsWide();
   const isRoomy = useWindowDimensions().width >= ROOM_FOR_LABELS;
+  // The second column and its requests follow the first, which is what people read first.
+  const isSettled = useDeferredValue(true, false);
   const contentStyle = useContentStyle();
   const sections = sectionsFor(rights);
   const { value, Content } = sections.find((candidate) => candidate.value === section) ?? sections[0] ?? {};
@@ -82,7 +85,7 @@ const CaseFile = ({ theCase, section }) => {
             style={Content ? { flex: 1, minWidth: 280, maxWidth: 480 } : { flex: 1 }}
             contentContainerStyle={[contentStyle, { gap: 16 }, Content && { paddingLeft: 0 }]}
           >
-            <CatchUpParts theCase={theCase} />
+            {isSettled ? <CatchUpParts theCase={theCase} /> : null}
           </ScrollView>
         ) : null}
       </Columns>

@@ -1,5 +1,6 @@
 import { mdiPencilPlusOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -10,6 +11,7 @@ import { useMe } from '../../services/signInState';
 import { formatShortDate } from '../../utils/time';
 import { isClosed, mayWriteIn } from './caseRights';
 import { activityOf, inLine } from './describeCase';
+import FirstEntries from './FirstEntries';
 import { useMatchOf } from './useMatchOf';
 
 const MOST_COUNTED = 99;
@@ -17,11 +19,18 @@ const MOST_COUNTED = 99;
 const CaseRow = ({ theCase, search }) => {
   const navigation = useNavigation();
   const me = useMe();
+  // The id and not a flag: a long list hands its rows to other cases.
+  const [openingId, setOpeningId] = useState(null);
   const match = useMatchOf(theCase, search);
   const { id: caseId, newEntryCount, members } = theCase;
   const name = nameOfCase(theCase);
   const until = members?.find(({ id }) => id === me.id)?.until;
   const news = newEntryCount ? <Tag tone="red" label={`${newEntryCount > MOST_COUNTED ? `${MOST_COUNTED}+` : newEntryCount} new`} /> : null;
+
+  const open = () => {
+    setOpeningId(null);
+    navigation.navigate('Case', { caseId: openingId });
+  };
 
   return (
     <Card rows>
@@ -31,7 +40,7 @@ const CaseRow = ({ theCase, search }) => {
         title={name}
         subtitle={match ?? inLine(activityOf(theCase), until && `Yours until ${formatShortDate(until)}`)}
         right={isClosed(theCase) ? <Tag tone="grey" label="Closed" /> : news}
-        onPress={() => navigation.navigate('Case', { caseId })}
+        onPress={() => setOpeningId(caseId)}
         action={
           mayWriteIn(me.rights, theCase) ? (
             <Button
@@ -44,6 +53,7 @@ const CaseRow = ({ theCase, search }) => {
           ) : null
         }
       />
+      {openingId ? <FirstEntries caseId={openingId} onReady={open} /> : null}
     </Card>
   );
 };

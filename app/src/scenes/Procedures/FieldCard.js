@@ -36,7 +36,7 @@ const FieldCard = ({ field, problems, isOpen, disabled, onToggle, onChange, onMo
         action={disabled ? null : moves}
       />
       {isOpen ? (
-        <Column gap={12} style={{ paddingHorizontal: 16, paddingBottom: 8 }}>
+        <Column gap={12} style={{ paddingHorizontal: 16, paddingVertical: 8 }}>
           <Labelled label="Label" error={problems.label}>
             <TextInput label="Label" autoFocus={!field.label} maxLength={limits.name} {...setting('label')} />
           </Labelled>

@@ -35,7 +35,7 @@ const ProcedureEditor = ({ navigation, route }) => {
           before={
             <>
               <Field name="name" autoFocus={!procedureId} />
-              <Field name="description" multiline={false} />
+              <Field name="description" style={{ minHeight: 72 }} />
             </>
           }
           after={
