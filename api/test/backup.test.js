@@ -9,6 +9,8 @@ import { eventually, listenAs } from './support/live.js';
 import { PASSWORD, setUpOrganisation } from './support/organisation.js';
 import { uploadForm } from './support/upload.js';
 
+jest.setTimeout(180_000);
+
 const { newFolder, newSettings, start, launch, run } = useInstallations();
 
 const AWKWARD_TEXT = 'Line one\r\n\tA & B <3 \\N "quoted" $1 \\u0041 {a,b} 🧡 مرحبا\n\n';

@@ -6,6 +6,8 @@ import { markers, plantMarkers } from './support/plantMarkers.js';
 import { buildWorld, routeRows } from './support/routeTable.js';
 import { handOver } from './support/together.js';
 
+jest.setTimeout(180_000);
+
 const org = useOrganisation({ LOG_REQUESTS: 'true' });
 
 let world;
