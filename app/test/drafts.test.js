@@ -47,6 +47,11 @@ test.each([
   expect(keepBothTexts(base, mine, theirs)).toBe(merged);
 });
 
+test('an untouched entry that opened with a participant makes no draft', async () => {
+  await openDraft({ caseId, type: 'daily', participants: ['Sabine'] }).save();
+  expect(await stored()).toEqual([]);
+});
+
 test('the same draft on two devices loses neither text, and nothing unseen is made final', async () => {
   const [phone, desk] = await onTwoDevices('Visit.');
   phone.change({ text: 'Visit. From the phone.', participants: ['Sabine'] });

@@ -5,7 +5,7 @@ import { allows, can, redact } from '../../../common/rights.js';
 import { allOf, anyOf, sql } from '../db/sql.js';
 import { Entry } from '../models/entry.js';
 import { createStore } from './createStore.js';
-import { inMyGroups, myCaseIds, onMyCases, userName } from './membership.js';
+import { myCaseIds, myGroupIds, userName } from './membership.js';
 
 // Most entries have no attachments and no goals, so those tables are only asked when there is something to find.
 const namedParts = (entry) => sql`
@@ -45,9 +45,10 @@ const shapeParts = ({ rights }, row) => ({
 export const entries = createStore({
   entity: entryEntity,
   model: Entry,
+  // Not onMyCases: the planner takes that to leave few of a file's rows, and sorts the whole file instead of reading one page.
   scope: (viewer) =>
     allOf(
-      anyOf(onMyCases(viewer, sql`entries."caseId"`), inMyGroups(viewer, sql`entries."groupId"`)),
+      anyOf(sql`entries."caseId" IN (${myCaseIds(viewer)})`, sql`entries."groupId" IN (${myGroupIds(viewer)})`),
       sql`entries.state = 'final' OR entries."authorId" = ${viewer.id}`
     ),
   columns,

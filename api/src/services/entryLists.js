@@ -4,9 +4,9 @@ import { canRead } from '../../../common/rights.js';
 import { newSince } from '../access/caseActivity.js';
 import { requireReadable } from '../access/checks.js';
 import { entries } from '../access/entry.js';
-import { myCaseIds, myGroupIds } from '../access/membership.js';
+import { inMyGroups, myCaseIds, myGroupIds, onMyCases } from '../access/membership.js';
 import { Page, readPage } from '../db/paging.js';
-import { allOf, identifier, joinSql, sql } from '../db/sql.js';
+import { allOf, anyOf, identifier, joinSql, sql } from '../db/sql.js';
 import { readEntriesByIds } from './entryFeed.js';
 import { matches, mayMatch } from './entryIndex.js';
 
@@ -75,7 +75,7 @@ const search = async (viewer, query, words) => {
 };
 
 // The scope says the same, but in a form that cannot use the files' indexes.
-const inMyFiles = (viewer) => sql`entries."caseId" = ANY(ARRAY(${myCaseIds(viewer)})) OR entries."groupId" = ANY(ARRAY(${myGroupIds(viewer)}))`;
+const inMyFiles = (viewer) => anyOf(onMyCases(viewer, sql`entries."caseId"`), inMyGroups(viewer, sql`entries."groupId"`));
 
 /** A page of entries, newest first. The caller has checked that the viewer is on the case or in the group. */
 export const listEntries = (viewer, query) => {

@@ -48,9 +48,16 @@ export const openDraft = (start) => {
     );
   };
 
+  // The participants that a new entry opens with are not the author's work.
+  const isEmpty = () => {
+    const { values, stored } = state.get();
+    const isPreset = !start.id && same(values.participants, first.participants);
+    return !isWorthKeeping({ ...stored, ...values, ...(isPreset && { participants: [] }) });
+  };
+
   const isUnsaved = () => {
     const { values, base, stored } = state.get();
-    if (!stored) return mayExist || isWorthKeeping(values);
+    if (!stored) return mayExist || !isEmpty();
     return stored.state === 'draft' && (unanswered.length > 0 || !same(base, values));
   };
 
@@ -174,7 +181,7 @@ export const openDraft = (start) => {
     place,
     state,
     isUnsaved,
-    isEmpty: () => !isWorthKeeping({ ...state.get().stored, ...state.get().values }),
+    isEmpty,
     change: (changes) => update({ values: { ...state.get().values, ...changes }, error: null }),
     refuse: (problems) => update({ error: { fields: problems } }),
     dismissNotice: () => update({ notice: null }),

@@ -49,6 +49,9 @@ const DraftEditor = ({ start, fileName }) => {
       () => {}
     );
 
+  const quote = linked ? (
+    <Section title={amendsId ? 'The original' : 'Written together'} children={<EntryCard entry={linked} inFile quoted />} />
+  ) : null;
   const footer = (
     <Column grow>
       <DraftNotices draft={draft} />
@@ -75,13 +78,14 @@ const DraftEditor = ({ start, fileName }) => {
     >
       <View style={{ flexGrow: 1, flexDirection: hasTwoColumns ? 'row' : 'column', rowGap: 14, columnGap: COLUMN_GAP }}>
         <Column gap={14} style={hasTwoColumns ? { flex: 1 } : { flexGrow: 1 }}>
+          {hasTwoColumns ? null : quote}
           <DraftText draft={draft} placeholder={placeholder} disabled={finalising.isAsking} style={{ flexGrow: 1 }} />
           {voice ? <ClientVoice entry={voice} /> : null}
           {amendsId ? null : <DraftForm draft={draft} />}
           {notable.length ? <CaseNotes draft={draft} notable={notable} /> : null}
         </Column>
         <Column gap={14} style={hasTwoColumns && { width: SIDE_WIDTH }}>
-          {linked ? <Section title={amendsId ? 'The original' : 'Written together'} children={<EntryCard entry={linked} inFile quoted />} /> : null}
+          {hasTwoColumns ? quote : null}
           <DraftDetails draft={draft} />
         </Column>
       </View>

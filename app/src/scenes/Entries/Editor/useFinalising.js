@@ -2,11 +2,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { finalProblems } from '../../../../../common/entryRules.js';
+import { showInFeed } from '../../../queries/entries';
 import { useAction } from '../../../queries/useAction';
 import { offlineState } from '../../../services/connection';
 import { toast } from '../../../services/dialogs';
 import { useSignInStatus } from '../../../services/signInState';
 import { dateOf, formatLongDate, today } from '../../../utils/time';
+import { fileOf } from '../describeEntry';
 import { revealSaved } from '../revealSaved';
 import { useSaveShortcut } from './useSaveShortcut';
 
@@ -14,11 +16,14 @@ const showsEntries = ({ name, params } = {}) =>
   name === 'Entry' || (['Case', 'Group'].includes(name) && (params.section ?? 'documentation') === 'documentation');
 
 /** Goes back if the screen below shows the saved entry, and otherwise to the entry itself. */
-const showSaved = (navigation, { id, amendsId, occurredAt }) => {
+const showSaved = (navigation, entry) => {
+  const { id, amendsId, occurredAt } = entry;
   const entryId = amendsId ?? id;
   if (!showsEntries(navigation.getState().routes.at(-2))) return navigation.replace('Entry', { entryId });
-  if (!amendsId) revealSaved(id);
-  if (!amendsId && occurredAt && dateOf(occurredAt) !== today()) {
+  if (amendsId) return navigation.goBack();
+  showInFeed(fileOf(entry), entry);
+  revealSaved(id);
+  if (occurredAt && dateOf(occurredAt) !== today()) {
     toast(`Saved under ${formatLongDate(dateOf(occurredAt))}.`, { action: 'Open', onPress: () => navigation.navigate('Entry', { entryId }) });
   }
   return navigation.goBack();
