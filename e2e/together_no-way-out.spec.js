@@ -18,6 +18,7 @@ test('Back, Forward, a typed address and a reload reach nothing else, and the ot
   await signIn(otherTab, anna);
   await expect(heading(otherTab, `Jonas ${SECRET}`)).toBeVisible();
 
+  await page.bringToFront();
   await openTab(page, 'Cases');
   await page.getByRole('main').getByText('Mila Brandt').tap();
   await button(page, 'Write together').tap();
