@@ -1,7 +1,7 @@
 import { cardWith, dictate, draftTextsOf, saveAsFinal, textInput } from './support/entries.js';
 import { button, expect, input, screenOf, signIn, test } from './support/fixtures.js';
 
-test('a draft is saved every ten seconds and on leaving, and an empty one is not kept', async ({ org, device }) => {
+test('a draft is saved every ten seconds and on leaving, takes in another device’s words, and an empty one is not kept', async ({ org, device }) => {
   const anna = await org.addWorker();
   await org.addCase([anna]);
   const page = await device(anna);
@@ -24,6 +24,14 @@ test('a draft is saved every ten seconds and on leaving, and an empty one is not
   await page.goBack();
   await screen.getByRole('button', { name: /^Draft for Mila Brandt/ }).click();
   expect(await draftTextsOf(anna)).toEqual(['First words. Last words.']);
+
+  await dictate(page, ' From here.');
+  const [{ id, version }] = await anna.get('/entries?state=draft');
+  await anna.patch(`/entries/${id}`, { version, text: 'First words. Last words. From elsewhere.' });
+  await expect(screen.getByRole('alert')).toContainText('Both texts are kept');
+  await dictate(page, ' And on.');
+  await expect(textInput(page)).toHaveValue('First words. Last words. From elsewhere.\n\nFrom here. And on.');
+
   await textInput(page).fill('');
   await button(screen, 'Close').click();
   await expect(button(screen, 'New entry for Mila Brandt')).toBeVisible();

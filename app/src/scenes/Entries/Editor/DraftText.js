@@ -10,6 +10,7 @@ import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import { confirm } from '../../../services/dialogs';
 import { useIsWide } from '../../../utils/theme';
+import { useTyping } from './useTyping';
 
 const confirmVoiding = () =>
   confirm({
@@ -19,10 +20,9 @@ const confirmVoiding = () =>
     danger: true,
   });
 
-/** The only part of the editor that a keystroke draws again. */
 const DraftText = ({ draft, placeholder, disabled, style }) => {
   const isWide = useIsWide();
-  const text = draft.state.useValue(({ values }) => values.text);
+  const { edition, ...typing } = useTyping(draft);
   const problem = draft.state.useValue(({ error }) => error?.fields?.text);
   const [mayVoidAnswer, setMayVoidAnswer] = useState(false);
   const isHeld = draft.state.useValue(({ stored }) => Boolean(stored && isAnswered(stored))) && !mayVoidAnswer;
@@ -34,12 +34,12 @@ const DraftText = ({ draft, placeholder, disabled, style }) => {
     <Column gap={6} style={style}>
       {isHeld ? <Banner tone="grey" message="The client has answered this text." action={release} /> : null}
       <TextInput
+        key={edition}
         multiline
-        autoFocus={!isHeld}
+        {...typing}
+        autoFocus={typing.autoFocus && !isHeld}
         label="Text"
         placeholder={placeholder}
-        value={text}
-        onChange={(typed) => draft.change({ text: typed })}
         invalid={Boolean(problem)}
         disabled={isHeld}
         editable={!isHeld && !disabled}
