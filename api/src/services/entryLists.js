@@ -18,7 +18,8 @@ const equals = (key) => (value) => sql`${identifier('entries', key)} = ${value}`
 const filters = {
   state: ['state', (state) => (state === 'draft' ? sql`entries.state = 'draft'` : sql`entries.state = 'final'`)],
   type: ['type', equals('type')],
-  authorId: ['authorId', equals('authorId')],
+  // A file's few authors each wrote much of it. Seeing a plain comparison, the planner expects a handful of rows and sorts them all.
+  authorId: ['authorId', (authorId) => sql`coalesce(entries."authorId" = ${authorId}, false)`],
   amendsId: ['amendsId', equals('amendsId')],
   followsId: ['followsId', equals('followsId')],
   amendments: ['amendsId', (wanted) => (wanted ? sql`entries."amendsId" IS NOT NULL` : sql`entries."amendsId" IS NULL`)],
