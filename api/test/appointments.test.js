@@ -192,6 +192,16 @@ describe('resources', () => {
     expect([await bookingsOf(room), await bookingsOf(van)]).toMatchObject([[noon], [later]]);
   });
 
+  test("a booking moves by itself, unless it is an appointment's", async () => {
+    const room = await calendar.addResource();
+    await calendar.plan(anna, { ...TEN, resourceId: room.id });
+    const noon = await anna.post('/bookings', { ...spanOn('2035-01-10', '12:00', '13:00'), resourceId: room.id });
+    const move = ({ id }, start) => anna.send('PATCH', `/bookings/${id}`, { version: 1, start });
+    expect((await move((await bookingsOf(room))[0], TEN.start - HOUR)).error.code).toBe('wrong_state');
+    expect((await move(noon, TEN.end - MINUTE)).error.code).toBe('already_booked');
+    expect((await move(noon, TEN.end)).data).toMatchObject({ start: TEN.end, end: noon.end });
+  });
+
   test("releasing an appointment's booking takes the resource off it", async () => {
     const room = await calendar.addResource();
     const { id } = await calendar.plan(anna, { ...TEN, resourceId: room.id });

@@ -7,7 +7,7 @@ import { requireReadable } from '../access/checks.js';
 import { allOf, sql } from '../db/sql.js';
 import { route } from '../middleware/route.js';
 import { releaseBooking } from '../services/appointments.js';
-import { book } from '../services/bookings.js';
+import { book, moveBooking } from '../services/bookings.js';
 import { calendarQuery, overlaps } from '../services/spans.js';
 
 // The bounds on `start` add nothing but let the list be read in order from its index.
@@ -32,6 +32,10 @@ export default [
   }),
 
   route.post('/bookings', { right: bookingEntity }, ({ viewer, body }) => bookings.create(viewer, body, (values) => book(viewer, values))),
+
+  route.patch('/bookings/:id', { right: bookingEntity }, ({ viewer, params, body }) =>
+    bookings.patch(viewer, params.id, body, (row, values) => moveBooking(viewer, row, values))
+  ),
 
   route.delete('/bookings/:id', { right: bookingEntity }, ({ viewer, params }) => releaseBooking(viewer, params.id)),
 ];

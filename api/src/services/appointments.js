@@ -5,9 +5,9 @@ import { bookings } from '../access/booking.js';
 import { requireRemovable, requireWritable } from '../access/checks.js';
 import { refuseIfClosed, requireCase, requireGroup } from '../access/membership.js';
 import { allOf, sql } from '../db/sql.js';
-import { conflict, forbidden } from '../errors.js';
+import { conflict } from '../errors.js';
 import { endOfDate } from '../utils/zonedTime.js';
-import { bookingOf, matchBooking } from './bookings.js';
+import { bookingOf, matchBooking, refuseUnlessOwnBooking } from './bookings.js';
 import { sendPush } from './push.js';
 import { differences, requireActiveUsers } from './references.js';
 import { refuseProblems } from './spans.js';
@@ -79,7 +79,7 @@ export const cancelAppointment = async (viewer, before, reason) => {
 export const releaseBooking = async (viewer, id) => {
   requireRemovable(viewer, bookingEntity);
   const { userId, appointmentId } = await bookings.find(viewer, id);
-  if (userId !== viewer.id) throw forbidden('Only the person who made a booking can release it.');
+  refuseUnlessOwnBooking(viewer, { userId });
   if (!appointmentId) return bookings.destroy(viewer, id);
 
   requireWritable(viewer, appointmentEntity, { resourceId: null });

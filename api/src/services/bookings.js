@@ -4,7 +4,7 @@ import { bookingSpanProblems } from '../../../common/workingTime.js';
 import { bookings } from '../access/booking.js';
 import { requireWritable } from '../access/checks.js';
 import { sql } from '../db/sql.js';
-import { conflict } from '../errors.js';
+import { conflict, forbidden } from '../errors.js';
 import { requireExisting } from './references.js';
 import { describeSpan, refuseProblems, writeWithoutOverlap } from './spans.js';
 
@@ -22,6 +22,18 @@ const occupy = async (viewer, span, write) => {
 
 export const book = (viewer, values) => occupy(viewer, values, () => bookings.insert(viewer, { ...values, userId: viewer.id }));
 
+const move = (viewer, booking, values) => occupy(viewer, { ...booking, ...values }, () => bookings.update(viewer, booking, values));
+
+export const refuseUnlessOwnBooking = (viewer, { userId }) => {
+  if (userId !== viewer.id) throw forbidden('Only the person who made a booking can move or release it.');
+};
+
+export const moveBooking = (viewer, booking, values) => {
+  refuseUnlessOwnBooking(viewer, booking);
+  if (booking.appointmentId) throw conflict('wrong_state', 'This booking follows its appointment. Move the appointment instead.');
+  return move(viewer, booking, values);
+};
+
 export const bookingOf = (appointment) => sql`SELECT * FROM bookings WHERE "appointmentId" = ${appointment.id} FOR UPDATE`.first();
 
 /** Makes, moves or releases an appointment's booking so that it matches. The appointment must be locked. */
@@ -31,5 +43,5 @@ export const matchBooking = async (viewer, appointment) => {
   if (!resourceId) return booking && bookings.remove(viewer, booking);
   if (!booking) return book(viewer, { resourceId, start, end, appointmentId: appointment.id });
   if (booking.resourceId === resourceId && booking.start === start && booking.end === end) return booking;
-  return occupy(viewer, { id: booking.id, resourceId, start, end }, () => bookings.update(viewer, booking, { resourceId, start, end }));
+  return move(viewer, booking, { resourceId, start, end });
 };

@@ -48,7 +48,7 @@ export const writeWithoutOverlap = async ({ table, key, span, refusal }, write) 
   try {
     return await write();
   } catch (error) {
-    if (error.original?.code !== EXCLUSION_VIOLATION) throw error;
+    if ((error.original ?? error).code !== EXCLUSION_VIOLATION) throw error;
     await sql`ROLLBACK TO SAVEPOINT before_span`.run();
     const clash = await sql`
       SELECT start, "end" FROM ${identifier(table)}

@@ -24,6 +24,12 @@ const onRecord = (body, ...rights) =>
     body,
   ]);
 
+const onBooking = (body) =>
+  row(['booking.*', 'booking.end'], 403, async ({ member, addResource }) => [
+    `/bookings/${(await member.post('/bookings', { ...freeHour(), resourceId: (await addResource()).id })).id}`,
+    body,
+  ]);
+
 const unsigned = async ({ member, caseId, submit }) => proofOf([await submit(member, { ...freeHour(), caseId })]);
 const onProof = (action, ...rights) =>
   row(['proof.*', ...rights], 404, async (world) => [`/proofs/${(await world.member.post('/proofs', await unsigned(world))).id}${action}`]);
@@ -62,9 +68,8 @@ export default {
     ...row(['booking.*', 'booking.start'], 200, async ({ addResource }) => ['/bookings', { ...freeHour(), resourceId: (await addResource()).id }]),
     status: 409,
   },
-  'DELETE /bookings/:id': row(['booking.*', 'booking.end'], 403, async ({ member, addResource }) => [
-    `/bookings/${(await member.post('/bookings', { ...freeHour(), resourceId: (await addResource()).id })).id}`,
-  ]),
+  'PATCH /bookings/:id': onBooking({ version: 1, ...freeHour() }),
+  'DELETE /bookings/:id': onBooking(),
 
   'GET /time-records': row(['timeRecord.*', 'timeRecord.caseId'], 404, ({ caseId }) => [`/time-records?caseId=${caseId}`]),
   'GET /time-records/:id': onRecord(),
