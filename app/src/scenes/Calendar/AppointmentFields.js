@@ -1,16 +1,17 @@
 import { useFormikContext } from 'formik';
 import { can } from '../../../../common/rights.js';
 import Field from '../../components/forms/Field';
+import { useCaseOptions } from '../../queries/cases';
 import { resources } from '../../queries/resources';
 import { useColleagueOptions } from '../../queries/users';
 import { useRights } from '../../services/signInState';
-import { optionsInUse, useMyGroupOptions, useOpenClientOptions } from './options';
+import { optionsInUse, useMyGroupOptions } from './options';
 import SpanFields from './SpanFields';
 import WorkFields from './WorkFields';
 
 const AppointmentFields = () => {
   const { values, initialValues: before } = useFormikContext();
-  const clients = useOpenClientOptions(before.caseIds ?? []);
+  const clients = useCaseOptions(before.caseIds);
   const myGroups = useMyGroupOptions();
   const colleagues = useColleagueOptions(before.participantUserIds);
   const resourceOptions = optionsInUse(resources.useAll().data, before.resourceId);

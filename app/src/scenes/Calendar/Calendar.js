@@ -1,5 +1,4 @@
 import { mdiAccountGroupOutline, mdiFolderAccountOutline } from '@mdi/js';
-import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { appointmentEntity } from '../../../../common/entities/calendar.js';
 import { can, canRead } from '../../../../common/rights.js';
@@ -23,14 +22,14 @@ const calendars = {
   groupId: { label: 'Group', right: 'groupId', icon: mdiAccountGroupOutline, none: 'You are not in any group yet.' },
 };
 
-const Calendar = ({ navigation }) => {
+const Calendar = ({ navigation, route }) => {
   const me = useMe();
   const rights = useRights();
   const isWide = useIsWide();
   const inColumns = useWindowDimensions().width >= COLUMNS_FROM;
-  const [date, setDate] = useState(today);
-  const [whose, setWhose] = useState('userId');
-  const [chosenId, setChosenId] = useState();
+  const { date = today(), by, chosenId } = route.params ?? {};
+  const whose = Object.keys(calendars).find((key) => key === by) ?? 'userId';
+  const setter = (key) => (value) => navigation.setParams({ [key]: value });
 
   const options = { userId: [{ value: me.id }], caseId: useClientOptions(), groupId: useMyGroupOptions() }[whose];
   const chosen = options.find(({ value }) => value === chosenId) ?? options[0];
@@ -44,11 +43,11 @@ const Calendar = ({ navigation }) => {
   const header = (
     <Row wrap gap={10}>
       <View style={{ flexBasis: isWide ? 'auto' : 280, flexGrow: isWide ? 0 : 1 }}>
-        <PillTabs fill label="Whose calendar" options={tabs} value={whose} onChange={setWhose} />
+        <PillTabs fill label="Whose calendar" options={tabs} value={whose} onChange={setter('by')} />
       </View>
       {whose !== 'userId' && chosen ? (
         <View style={{ flexBasis: 280, flexGrow: isWide ? 0 : 1 }}>
-          <Picker label={label} options={options} value={chosen.value} onChange={setChosenId} />
+          <Picker label={label} options={options} value={chosen.value} onChange={setter('chosenId')} />
         </View>
       ) : null}
     </Row>
@@ -63,7 +62,7 @@ const Calendar = ({ navigation }) => {
       maxWidth={inColumns ? COLUMNS_WIDTH : READABLE_WIDTH}
     >
       {chosen ? (
-        <Agenda filter={filter} date={date} onDateChange={setDate} inColumns={inColumns} canPlan={canPlan} />
+        <Agenda filter={filter} date={date} onDateChange={setter('date')} inColumns={inColumns} canPlan={canPlan} />
       ) : (
         <Empty icon={icon} message={none} hint="An administrator can add you." />
       )}

@@ -1,5 +1,5 @@
 import { optionsOf } from '../../components/inputs/choosing';
-import { cases } from '../../queries/cases';
+import { cases, nameOfCase } from '../../queries/cases';
 import { groups } from '../../queries/groups';
 import { useMe } from '../../services/signInState';
 
@@ -7,15 +7,11 @@ import { useMe } from '../../services/signInState';
 export const optionsInUse = (records = [], chosenId) =>
   records.filter(({ id, active }) => active || id === chosenId).map(({ id, name, kind }) => ({ value: id, label: name, detail: kind }));
 
-/** My cases, open ones first. `isOffered` may leave some out. */
-export const useClientOptions = (isOffered = () => true) => {
-  const mine = cases.useAll().data?.filter(isOffered) ?? [];
-  const optionOf = ({ id, clientName = 'Client', status }) => ({ value: id, label: clientName, detail: status === 'closed' ? 'Closed' : undefined });
-  return [...mine.filter(({ status }) => status !== 'closed'), ...mine.filter(({ status }) => status === 'closed')].map(optionOf);
-};
-
-/** The cases that a record may be put on, with those that it is on already. */
-export const useOpenClientOptions = (chosenIds) => useClientOptions(({ id, status }) => status !== 'closed' || chosenIds.includes(id));
+/** All my cases, since a closed one still has its calendar and its proofs. Open ones come first. */
+export const useClientOptions = () =>
+  (cases.useAll().data ?? [])
+    .map((theCase) => ({ value: theCase.id, label: nameOfCase(theCase), detail: theCase.status === 'closed' ? 'Closed' : undefined }))
+    .sort((a, b) => Boolean(a.detail) - Boolean(b.detail));
 
 export const useMyGroupOptions = () => {
   const me = useMe();

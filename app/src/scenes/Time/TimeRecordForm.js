@@ -6,12 +6,12 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Field from '../../components/forms/Field';
 import FormScreen from '../../components/forms/FormScreen';
+import { useCaseOptions } from '../../queries/cases';
 import { timeRecords } from '../../queries/timeRecords';
 import { confirm } from '../../services/dialogs';
 import { useRights } from '../../services/signInState';
 import { usualHourOn } from '../../utils/spans';
 import { dateOf, today } from '../../utils/time';
-import { useOpenClientOptions } from '../Calendar/options';
 import SpanFields from '../Calendar/SpanFields';
 import WorkFields from '../Calendar/WorkFields';
 
@@ -25,7 +25,7 @@ const TimeRecordForm = ({ navigation, route }) => {
   const { recordId, date } = route.params ?? {};
   const rights = useRights();
   const { state, caseId } = timeRecords.useOne(recordId).data ?? {};
-  const clients = useOpenClientOptions([caseId]);
+  const clients = useCaseOptions([caseId]);
   const isProved = state === 'proved';
 
   const remove = async (form) => {
