@@ -54,9 +54,15 @@ export const createReader = ({ entity, model, scope, columns, shape = (viewer, r
 
   const get = async (viewer, id) => present(viewer, await find(viewer, id));
 
+  /** Those of the records that the viewer may see, in no particular order. */
+  const getMany = async (viewer, ids) => {
+    const rows = ids.length ? await sql`${select(viewer)} WHERE ${column('id')} = ANY(${ids}) AND ${allOf(scope(viewer))}`.all() : [];
+    return rows.map((row) => present(viewer, row));
+  };
+
   /** The answer to a write. It skips the scope, which the write itself may have left. */
   const presentWritten = async (viewer, row) =>
     present(viewer, columns ? await sql`${select(viewer)} WHERE ${column('id')} = ${row.id}`.first() : row);
 
-  return { entity, model, scope, select, present, presentWritten, page, pageOfRows, find, get };
+  return { entity, model, scope, select, present, presentWritten, page, pageOfRows, find, get, getMany };
 };

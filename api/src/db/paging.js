@@ -29,6 +29,7 @@ const decodeCursor = (cursor, length) => {
 
 /**
  * One page of `select` (a statement up to its WHERE), continuing after the cursor.
+ * A `select` that merges several lists is a function of `ending(condition)`, with which it cuts each of them to one page.
  * `order` maps the selected columns that order the list to their expressions. None may be null, and the last is unique.
  */
 export const readPage = async ({ select, where, order, descending = false, replan }, { limit = DEFAULT_PAGE_ROWS, cursor }) => {
@@ -39,7 +40,8 @@ export const readPage = async ({ select, where, order, descending = false, repla
     cursor && sql`(${joinSql(columns)}) ${comparison} (${joinSql(decodeCursor(cursor, keys.length).map((value) => sql`${value}`))})`;
   const ordering = joinSql(columns.map((column) => sql`${column} ${direction}`));
 
-  const rows = await sql`${select} WHERE ${allOf(where, afterCursor)} ORDER BY ${ordering} LIMIT ${limit + 1}`.all({ replan });
+  const ending = (condition) => sql`WHERE ${allOf(condition, afterCursor)} ORDER BY ${ordering} LIMIT ${limit + 1}`;
+  const rows = await sql`${typeof select === 'function' ? select(ending) : select} ${ending(where)}`.all({ replan });
   if (rows.length <= limit) return new Page(rows);
   return new Page(rows.slice(0, limit), encodeCursor(keys.map((key) => rows[limit - 1][key])));
 };

@@ -16,14 +16,16 @@ export const writeLog = (viewer, action, { caseId, entity, recordId } = {}) =>
 
 let visits = { since: Date.now(), logged: new Set() };
 
-/** Logs that a case was read, once for the many requests of one visit. */
-export const logOpened = async (viewer, caseId) => {
+/** Logs that cases were read, once for the many requests of one visit. */
+export const logOpened = async (viewer, ...caseIds) => {
   if (Date.now() - visits.since > SAME_VISIT_MS) visits = { since: Date.now(), logged: new Set() };
-  const visit = `${viewer.signInId} ${caseId}`;
-  if (visits.logged.has(visit)) return;
-  visits.logged.add(visit);
-  await writeLog(viewer, 'opened', { caseId }).catch((error) => {
-    visits.logged.delete(visit);
+  const { logged } = visits;
+  const visitTo = (caseId) => `${viewer.signInId} ${caseId}`;
+  const unlogged = [...new Set(caseIds)].filter((caseId) => caseId && !logged.has(visitTo(caseId)));
+  if (!unlogged.length) return;
+  unlogged.forEach((caseId) => logged.add(visitTo(caseId)));
+  await append(unlogged.map((caseId) => ({ at: Date.now(), userId: viewer.id, action: 'opened', caseId }))).catch((error) => {
+    unlogged.forEach((caseId) => logged.delete(visitTo(caseId)));
     throw error;
   });
 };

@@ -16,7 +16,7 @@ const modes = {
 };
 
 /** The platform's picker for a date ('YYYY-MM-DD') or, with `mode="time"`, a time ('HH:mm'). */
-const CalendarInput = ({ mode = 'date', label, value, onChange, clearable, invalid, disabled }) => {
+const CalendarInput = ({ mode = 'date', label, value, onChange, clearable, invalid, disabled, fontSize }) => {
   const { icon, show, toInstant, fromInstant } = modes[mode];
   const [picking, setPicking] = useState(null);
   const choose = (moment) => {
@@ -32,7 +32,16 @@ const CalendarInput = ({ mode = 'date', label, value, onChange, clearable, inval
 
   return (
     <Row gap={0}>
-      <InputButton label={label} text={value && show(value)} icon={icon} invalid={invalid} disabled={disabled} onPress={open} style={{ flex: 1 }} />
+      <InputButton
+        label={label}
+        text={value && show(value)}
+        icon={icon}
+        invalid={invalid}
+        disabled={disabled}
+        fontSize={fontSize}
+        onPress={open}
+        style={{ flex: 1 }}
+      />
       {clearable && value && !disabled ? (
         <Button iconOnly kind="text" icon={mdiClose} label={`Clear ${label}`} onPress={() => onChange(null)} />
       ) : null}

@@ -4,7 +4,7 @@ import { inputStyle } from './inputStyle';
 // A browser reports a half-typed date as empty. Passed on as such, saving would silently clear the field.
 const UNFINISHED = 'unfinished';
 
-const CalendarInput = ({ mode = 'date', label, value, onChange, invalid, disabled }) => {
+const CalendarInput = ({ mode = 'date', label, value, onChange, invalid, disabled, fontSize = 16 }) => {
   const [isFocused, setIsFocused] = useState(false);
   const { paddingHorizontal, paddingVertical, ...box } = inputStyle({ isFocused, invalid, disabled });
   const report = ({ target }) => onChange(target.validity.badInput ? UNFINISHED : target.value || null);
@@ -24,7 +24,7 @@ const CalendarInput = ({ mode = 'date', label, value, onChange, invalid, disable
       onChange={report}
       onFocus={() => setIsFocused(true)}
       onBlur={leave}
-      style={{ ...box, boxSizing: 'border-box', borderStyle: 'solid', width: '100%', minWidth: 0, padding: `0 ${paddingHorizontal}px` }}
+      style={{ ...box, fontSize, boxSizing: 'border-box', borderStyle: 'solid', width: '100%', minWidth: 0, padding: `0 ${paddingHorizontal}px` }}
     />
   );
 };

@@ -1,0 +1,97 @@
+import { can } from '../../../../common/rights.js';
+import { isInPlace, isUnread, itemKinds, placesOfBook } from '../../access/handover.js';
+import { Page, readPage } from '../../db/paging.js';
+import { sql } from '../../db/sql.js';
+import { notFound } from '../../errors.js';
+import { announce } from '../live/announce.js';
+import { logOpened } from '../log.js';
+
+const MOST_COUNTED = 100;
+
+const recordsOf = async (viewer, items) => {
+  const records = new Map();
+  for (const [kind, { store }] of Object.entries(itemKinds)) {
+    const ids = items.filter((item) => item.kind === kind).map(({ id }) => id);
+    for (const record of await store.getMany(viewer, ids)) records.set(record.id, record);
+  }
+  return records;
+};
+
+const unreadAmong = async (viewer, book, ids) => {
+  const rows =
+    await sql`SELECT id FROM handover_items, ${placesOfBook(viewer, book)} WHERE id = ANY(${ids}) AND ${isInPlace} AND ${isUnread(viewer)}`.all();
+  return new Set(rows.map(({ id }) => id));
+};
+
+/** A page of a book, newest first. Each record is read through its own store, so the book can show nothing that its route would not. */
+export const readBook = async (viewer, { groupId, team, ...paging }) => {
+  const book = { groupId, team };
+  const { data: items, next } = await readPage(
+    {
+      select: (ending) => sql`
+        SELECT DISTINCT id, item.kind, at FROM ${placesOfBook(viewer, book)}, LATERAL (SELECT id, kind, at FROM handover_items ${ending(isInPlace)}) item`,
+      order: { at: sql`at`, id: sql`id` },
+      descending: true,
+    },
+    paging
+  );
+  const records = await recordsOf(viewer, items);
+  const unread = await unreadAmong(viewer, book, [...records.keys()]);
+  const shown = items.filter(({ id }) => records.has(id));
+  await logOpened(viewer, ...shown.filter(({ kind }) => kind !== 'notice').map(({ id }) => records.get(id).caseId));
+
+  return new Page(shown, next).map(({ id, kind, at }) => {
+    const { timeRight } = itemKinds[kind];
+    return { id, itemId: id, kind, at: !timeRight || can(viewer.rights, timeRight) ? at : undefined, read: !unread.has(id), record: records.get(id) };
+  });
+};
+
+export const countUnread = async (viewer, book) => {
+  const { count } = await sql`
+    SELECT count(DISTINCT id) FROM (
+      SELECT id FROM ${placesOfBook(viewer, book)},
+        LATERAL (SELECT id FROM handover_items WHERE ${isInPlace} AND ${isUnread(viewer)} ORDER BY at DESC LIMIT ${MOST_COUNTED}) item
+      LIMIT ${MOST_COUNTED * 3}
+    ) unread`.first();
+  return Math.min(count, MOST_COUNTED);
+};
+
+const moveBookmarks = async (viewer, rows) => {
+  await sql`
+    INSERT INTO handover_bookmarks ("userId", "placeId", "readUpTo") SELECT ${viewer.id}, * FROM (${rows}) moved
+    ON CONFLICT ("userId", "placeId") DO UPDATE SET "readUpTo" = greatest(handover_bookmarks."readUpTo", excluded."readUpTo")`.run();
+  await announce({ event: 'handover.read', id: viewer.id }, { userIds: [viewer.id] });
+};
+
+const storeReads = (viewer, items) =>
+  sql`
+    INSERT INTO handover_reads ("userId", "itemId", "readAt") SELECT DISTINCT ${viewer.id}::uuid, id, ${Date.now()}::bigint FROM (${items}) item
+    ON CONFLICT ("userId", "itemId") DO UPDATE SET "readAt" = excluded."readAt" RETURNING "userId", "itemId", "readAt"`.all();
+
+export const markRead = async (viewer, itemId) => {
+  const [marker] = await storeReads(viewer, sql`SELECT id FROM handover_items, ${placesOfBook(viewer, {})} WHERE id = ${itemId} AND ${isInPlace}`);
+  if (!marker) throw notFound('Item');
+  // The bookmark follows up to the oldest item that is still unread.
+  await moveBookmarks(
+    viewer,
+    sql`
+      SELECT "placeId", least(item.at, (SELECT min(at) - 1 FROM handover_items WHERE ${isInPlace} AND ${isUnread(viewer)}))
+      FROM ${placesOfBook(viewer, {})} JOIN handover_items item USING ("placeId") WHERE item.id = ${itemId}`
+  );
+  return marker;
+};
+
+/** `upTo` is the time of the newest item on the screen, so that one arriving at this moment stays unread. */
+export const markAllRead = async (viewer, { upTo = Infinity, ...book }) => {
+  const until = Math.min(upTo, Date.now());
+  // A group's book shows only the notices of the viewer's own place, so that place's bookmark must not move.
+  const wholePlaces = book.groupId ? sql`places."placeId" <> ${viewer.id}` : sql`TRUE`;
+  // What no bookmark covers gets a marker of its own. So does an appointment, which can also stand in a place outside this book.
+  await storeReads(
+    viewer,
+    sql`
+      SELECT id FROM ${placesOfBook(viewer, book)}, handover_items
+      WHERE ${isInPlace} AND (kind = 'appointment' OR NOT ${wholePlaces}) AND at <= ${until} AND ${isUnread(viewer)}`
+  );
+  await moveBookmarks(viewer, sql`SELECT "placeId", ${until}::bigint FROM ${placesOfBook(viewer, book)} WHERE ${wholePlaces}`);
+};
