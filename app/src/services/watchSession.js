@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { MINUTE } from '../../../common/dates.js';
 import { refusedToken } from './api';
-import { lock, renewIfDue } from './session';
+import { lock, renewIfDue, signOut } from './session';
 import { watchShell } from './shell';
 import { signInState } from './signInState';
 import { hasUnsaved, saveUnsaved } from './unsaved';
@@ -31,7 +31,11 @@ export const watchSession = () => {
   const timer = setInterval(check, CHECK_MS);
   const appState = AppState.addEventListener('change', (state) => (state === 'active' ? check() : saveUnsaved()));
   const stops = [
-    watchShell({ onActivity: noteActivity, onLockRequest: lock, hasUnsaved }),
+    watchShell({
+      onActivity: noteActivity,
+      onLockRequest: () => (signInState.get().status === 'handedOver' ? saveUnsaved().then(() => signOut()) : lock()),
+      hasUnsaved,
+    }),
     refusedToken.subscribe((token) => token === signInState.get().token && lock()),
     signInState.subscribe(({ status }) => status !== 'active' && (lastActivity = Date.now())),
   ];

@@ -27,11 +27,6 @@ const light = {
   clientTag: '#ffebc6',
   scrim: '#1e243799',
   toast: '#2c3348',
-  series1: '#2457c5',
-  series2: '#8a3ab9',
-  series3: '#c2185b',
-  series4: '#3f7d20',
-  series5: '#46506b',
   errorToast: '#ae1d20',
 };
 
@@ -59,11 +54,6 @@ const dark = {
   clientTint: '#33260f',
   clientTag: '#4a3410',
   scrim: '#000000b3',
-  series1: '#8ab4ff',
-  series2: '#d3a4f5',
-  series3: '#ff94bd',
-  series4: '#9ad67a',
-  series5: '#c5cbdc',
 };
 
 export const isDark = Appearance.getColorScheme() === 'dark';

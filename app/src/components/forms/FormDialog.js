@@ -8,13 +8,13 @@ import SubmitButton from './SubmitButton';
 import { confirmDiscard } from './useLeaveGuard';
 
 /** The dialog around the Fields of a short Form or RecordForm. */
-const FormDialog = ({ title, saveLabel, saveKind, onClose, children }) => {
+const FormDialog = ({ title, saveLabel, saveKind, closeLabel = 'Cancel', onClose, children }) => {
   const { dirty } = useFormikContext();
   useUnsaved(dirty);
   const dismiss = async () => (!dirty || (await confirmDiscard())) && onClose();
   const actions = (
     <>
-      <Button kind="outlined" label="Cancel" onPress={dismiss} />
+      <Button kind="outlined" label={closeLabel} onPress={dismiss} />
       <SubmitButton label={saveLabel} kind={saveKind} />
     </>
   );

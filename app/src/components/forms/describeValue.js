@@ -3,7 +3,7 @@ import { formatInstant } from '../../utils/time';
 
 /** A field's value in words. Ids are never shown, only how many there are. */
 export const describeValue = (field, value) => {
-  if (value === null || value === undefined || value === '') return 'empty';
+  if (value === null || value === undefined || value.length === 0) return 'empty';
   const byKind = {
     date: () => formatDate(value),
     instant: () => formatInstant(value),

@@ -1,5 +1,7 @@
-import { mdiAccountMultipleOutline } from '@mdi/js';
+import { mdiAccountMultipleOutline, mdiShieldAccountOutline } from '@mdi/js';
 import Admin from './Admin';
+import RoleForm from './RoleForm';
+import RolesList from './RolesList';
 import UserForm from './UserForm';
 import UsersList from './UsersList';
 
@@ -11,5 +13,12 @@ export default {
     tab: 'Admin',
     admin: { label: 'Users', hint: 'Accounts, passwords and their roles', icon: mdiAccountMultipleOutline, right: 'admin.users', order: 30 },
   },
+  Roles: {
+    component: RolesList,
+    path: 'admin/roles',
+    tab: 'Admin',
+    admin: { label: 'Roles', hint: 'Who may read and write which field', icon: mdiShieldAccountOutline, right: 'admin.roles', order: 32 },
+  },
+  RoleForm: { component: RoleForm, path: 'admin/role/:roleId?', tab: 'Admin', fullScreen: true },
   UserForm: { component: UserForm, path: 'admin/user/:userId?', tab: 'Admin', fullScreen: true },
 };

@@ -1,3 +1,3 @@
-import Screen from '../../components/Screen';
+import Handover from './Handover';
 
-export default { Handover: { component: () => <Screen title="Handover" />, path: 'handover' } };
+export default { Handover: { component: Handover, path: 'handover' } };

@@ -12,10 +12,10 @@ import AppointmentsOnHome from '../Calendar/AppointmentsOnHome';
 import CaseResults from '../Cases/CaseResults';
 import CasesOnHome from '../Cases/CasesOnHome';
 import PeopleResults from '../Contacts/PeopleResults';
-import DraftsOnHome from '../Entries/DraftsOnHome';
 import EntryResults from '../Entries/EntryResults';
 import GroupsOnHome from '../Entries/GroupsOnHome';
 import GoalsOnHome from '../Goals/GoalsOnHome';
+import Waiting from './Waiting';
 
 const TWO_COLUMNS_FROM = 1100;
 
@@ -43,7 +43,7 @@ const Home = () => {
         <Columns gap={hasTwoColumns ? 32 : 16} style={hasTwoColumns && { alignItems: 'flex-start' }}>
           <Column gap={16} grow={hasTwoColumns}>
             <AppointmentsOnHome />
-            <DraftsOnHome />
+            <Waiting />
             <GoalsOnHome />
           </Column>
           <Column gap={16} grow={hasTwoColumns}>

@@ -1,0 +1,15 @@
+import { api } from '../services/api';
+import { useData, usePages } from './reading';
+import { refresh } from './refresh';
+
+const events = ['handover.read', 'handover.added', 'entry.changed', 'file.changed', 'appointment.changed'];
+
+export const useBook = (book) => usePages('/handover', { ...book, limit: 20 }, { events });
+
+export const useUnreadCount = () => useData('/handover/unread', undefined, { events }).data?.count ?? 0;
+
+const marking = (path, body) => api.put(path, body).then(() => refresh({ event: 'handover.read' }));
+
+export const markRead = ({ id }) => marking(`/handover/${id}/read`);
+
+export const markAllRead = (book, upTo) => marking('/handover/read', { ...book, upTo });
