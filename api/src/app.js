@@ -31,6 +31,17 @@ const requestLine = (tokens, request, response) =>
 export const routeTable = async () =>
   (await importFolder('controllers')).flatMap((controller) => controller.default).sort((a, b) => a.path.split(':').length - b.path.split(':').length);
 
+// A router tries its routes one by one, so there is one for each first part of the path.
+const dispatcher = (routes) => {
+  const areaOf = (path) => path.split('/')[1];
+  const routers = new Map(routes.map(({ path }) => [areaOf(path), express.Router()]));
+  for (const { method, path, handler } of routes) routers.get(areaOf(path))[method](path, handler);
+  return (request, response, next) => {
+    const router = routers.get(areaOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
+};
+
 export const createApp = async () => {
   const api = express.Router();
   api.use(compression({ threshold: 4096, level: 1, brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } } }));
@@ -39,7 +50,7 @@ export const createApp = async () => {
     next();
   });
   api.use(refuseOversized);
-  for (const { method, path, handler } of await routeTable()) api[method](path, handler);
+  api.use(dispatcher(await routeTable()));
   api.use(() => {
     throw notFound('Route');
   });

@@ -1,6 +1,6 @@
 import { canRead, redact } from '../../../common/rights.js';
 import { readPage } from '../db/paging.js';
-import { allOf, identifier, joinSql, sql } from '../db/sql.js';
+import { allOf, columnList, identifier, sql } from '../db/sql.js';
 import { notFound } from '../errors.js';
 import { requireReadable } from './checks.js';
 
@@ -8,7 +8,7 @@ import { requireReadable } from './checks.js';
 export const createReader = ({ entity, model, scope, columns, shape = (viewer, row) => row }) => {
   const table = identifier(model.tableName);
   const column = (key) => identifier(model.tableName, key);
-  const storedColumns = joinSql(Object.keys(model.getAttributes()).map(column));
+  const storedColumns = columnList(Object.keys(model.getAttributes()), model.tableName);
   const select = (viewer) => sql`SELECT ${storedColumns}${columns ? sql`, ${columns(viewer)}` : sql``} FROM ${table}`;
   const isVisible = (viewer, key) => !entity.fields[key] || canRead(viewer.rights, entity, key);
 

@@ -1,14 +1,15 @@
 import { config } from '../config.js';
+import { outsideTransaction } from './context.js';
 import { Client, sequelize } from './sequelize.js';
 import { sql } from './sql.js';
-import { outsideTransaction, withCommit } from './transaction.js';
+import { withCommit } from './transaction.js';
 
 const RECONNECT_MS = 500;
 
-const send = (payloads) => sql`SELECT pg_notify('live', payload) FROM unnest(${payloads}::text[]) AS payload`.run();
+const sending = (payloads) => sql`SELECT pg_notify('live', payload) FROM unnest(${payloads}::text[]) AS payload`;
 
 /** Reaches every server process once the current transaction has committed. A message must stay under 8,000 bytes. */
-export const notify = (message) => withCommit(send, JSON.stringify(message));
+export const notify = (message) => withCommit(sending, JSON.stringify(message));
 
 const subscribe = (client, onMessage) => {
   client.on('notification', ({ payload }) => outsideTransaction(() => onMessage(JSON.parse(payload))));

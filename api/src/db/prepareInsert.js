@@ -1,5 +1,5 @@
 import { Utils } from 'sequelize';
-import { identifier, joinSql, sql } from './sql.js';
+import { columnList, identifier, sql } from './sql.js';
 
 /** Gives a function that inserts a row of the model and gives it back: a prepared statement, at a third of the cost of `model.create`. */
 export const prepareInsert = (model) => {
@@ -9,7 +9,7 @@ export const prepareInsert = (model) => {
     const given = attributes
       .map(([key, { defaultValue }]) => [key, values[key] === undefined ? Utils.toDefaultValue(defaultValue) : values[key]])
       .filter(([, value]) => value !== undefined);
-    const columns = joinSql(given.map(([key]) => identifier(key)));
+    const columns = columnList(given.map(([key]) => key));
     return sql`
       INSERT INTO ${table} (${columns})
       SELECT ${columns} FROM json_populate_record(NULL::${table}, ${JSON.stringify(Object.fromEntries(given))}) RETURNING *`.first();

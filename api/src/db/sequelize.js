@@ -13,6 +13,7 @@ let connectionSettings = {
   connectionString: config.databaseUrl,
   connectionTimeoutMillis: 5000,
   keepAlive: true,
+  pipeline: true,
   keepAliveInitialDelayMillis: 10_000,
 };
 

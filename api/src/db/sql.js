@@ -1,5 +1,6 @@
+import pg from 'pg';
+import { currentTransaction } from './context.js';
 import { sequelize } from './sequelize.js';
-import { currentTransaction } from './transaction.js';
 
 const MOST_PREPARED_STATEMENTS = 1000;
 const statementNames = new Map();
@@ -9,9 +10,15 @@ const statementName = (text) => {
   return statementNames.get(text);
 };
 
-const withConnection = async (work) => {
-  const transaction = currentTransaction();
-  if (transaction) return work(transaction.connection);
+// Given as an object, each statement's settings would be copied property by property, at a cost that shows under load.
+const send = (connection, text, values, name) =>
+  new Promise((resolve, reject) => {
+    const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result.rows)));
+    query.name = name;
+    connection.query(query);
+  });
+
+const withOwnConnection = async (work) => {
   const connection = await sequelize.connectionManager.getConnection();
   try {
     return await work(connection);
@@ -34,26 +41,32 @@ class Statement {
   }
 
   /** Statements are prepared once per connection. `replan` is for those whose best plan depends on their values. */
-  async all({ replan = false } = {}) {
+  all({ replan = false } = {}) {
     const values = [];
     const text = this.render(values);
-    const { rows } = await withConnection((connection) => connection.query({ text, values, name: replan ? undefined : statementName(text) }));
-    return rows;
+    const sendOn = (connection) => send(connection, text, values, replan ? undefined : statementName(text));
+    const transaction = currentTransaction();
+    return transaction ? sendOn(transaction.connection) : withOwnConnection(sendOn);
   }
 
-  async first() {
-    return (await this.all())[0];
+  first() {
+    return this.all().then(([row]) => row);
   }
 
-  async run() {
-    await this.all();
+  run() {
+    return this.all().then(() => {});
   }
 }
 
 /** A statement or a fragment of one. Values become bound parameters, and fragments nest. */
 export const sql = (strings, ...parts) => new Statement(strings, parts);
 
-export const identifier = (...names) => new Statement([names.map((name) => `"${name.replaceAll('"', '""')}"`).join('.')], []);
+const quoted = (name) => `"${name.replaceAll('"', '""')}"`;
+
+export const identifier = (...names) => new Statement([names.map(quoted).join('.')], []);
+
+/** Columns with commas between them, of a table if one is named. */
+export const columnList = (keys, table) => new Statement([keys.map((key) => (table ? `${quoted(table)}.` : '') + quoted(key)).join(', ')], []);
 
 export const joinSql = (fragments, separator = ', ') => new Statement([...fragments.map((_, index) => (index ? separator : '')), ''], fragments);
 

@@ -9,6 +9,8 @@ import { searchedKeys, searchedTexts, searchWords } from '../../../common/entryS
 import { allows, canRead } from '../../../common/rights.js';
 import * as schemas from '../../../common/schemas.js';
 import { sql } from '../db/sql.js';
+import { withCommit, writeCollected } from '../db/transaction.js';
+import { lastOfEach } from '../utils/lastOfEach.js';
 
 // Stored sieves depend on these and on the hash below: a change needs a migration that indexes everything again.
 const SIEVE_BITS = 2048;
@@ -51,15 +53,16 @@ export const indexRowOf = (entry, amendments = []) => {
   };
 };
 
-export const indexEntry = (entry, amendments) => {
-  const { id, fileId, occurredAt, createdAt, sieve, words } = indexRowOf(entry, amendments);
-  return sql`
-    INSERT INTO entry_words (id, "fileId", "occurredAt", "createdAt", sieve, words)
-    VALUES (${id}, ${fileId}, ${occurredAt}, ${createdAt}, ${sieve}, ${JSON.stringify(words)})
-    ON CONFLICT (id) DO UPDATE SET sieve = excluded.sieve, words = excluded.words`.run();
-};
+const storing = (rows) => sql`
+  INSERT INTO entry_words SELECT * FROM json_populate_recordset(NULL::entry_words, ${JSON.stringify(lastOfEach(rows, ({ id }) => id))})
+  ON CONFLICT (id) DO UPDATE SET sieve = excluded.sieve, words = excluded.words RETURNING 1`;
 
-export const unindexEntry = (id) => sql`DELETE FROM entry_words WHERE id = ${id}`.run();
+export const indexEntry = (entry, amendments) => withCommit(storing, indexRowOf(entry, amendments));
+
+export const unindexEntry = async (id) => {
+  await writeCollected();
+  await sql`DELETE FROM entry_words WHERE id = ${id}`.run();
+};
 
 /** True for every row of entry_words that matches, and for a few others. */
 export const mayMatch = (words) => sql`sieve | ${sieveOf(words)}::bit(2048) = sieve`;

@@ -4,15 +4,16 @@ import { withCommit } from '../db/transaction.js';
 
 const SAME_VISIT_MS = 10 * MINUTE;
 
-const append = (lines) =>
+const appending = (lines) =>
   sql`
     INSERT INTO log (at, "userId", action, "caseId", entity, "recordId")
     SELECT * FROM jsonb_to_recordset(${JSON.stringify(lines)})
-      AS line (at bigint, "userId" uuid, action text, "caseId" uuid, entity text, "recordId" uuid)`.run();
+      AS line (at bigint, "userId" uuid, action text, "caseId" uuid, entity text, "recordId" uuid)
+    RETURNING 1`;
 
 /** Adds a line to the append-only log. It takes ids only, so no user's text can get in. */
 export const writeLog = (viewer, action, { caseId, entity, recordId } = {}) =>
-  withCommit(append, { at: Date.now(), userId: viewer?.id, action, caseId, entity, recordId });
+  withCommit(appending, { at: Date.now(), userId: viewer?.id, action, caseId, entity, recordId });
 
 let visits = { since: Date.now(), logged: new Set() };
 
@@ -24,8 +25,10 @@ export const logOpened = async (viewer, ...caseIds) => {
   const unlogged = [...new Set(caseIds)].filter((caseId) => caseId && !logged.has(visitTo(caseId)));
   if (!unlogged.length) return;
   unlogged.forEach((caseId) => logged.add(visitTo(caseId)));
-  await append(unlogged.map((caseId) => ({ at: Date.now(), userId: viewer.id, action: 'opened', caseId }))).catch((error) => {
-    unlogged.forEach((caseId) => logged.delete(visitTo(caseId)));
-    throw error;
-  });
+  await appending(unlogged.map((caseId) => ({ at: Date.now(), userId: viewer.id, action: 'opened', caseId })))
+    .run()
+    .catch((error) => {
+      unlogged.forEach((caseId) => logged.delete(visitTo(caseId)));
+      throw error;
+    });
 };

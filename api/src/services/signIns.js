@@ -1,23 +1,38 @@
 import { randomUUID } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { mergeRights } from '../../../common/rights.js';
+import { currentTransaction } from '../db/context.js';
 import { sql } from '../db/sql.js';
 import { notSignedIn } from '../errors.js';
+import { remember } from '../utils/remember.js';
 import { dateIn } from '../utils/zonedTime.js';
 import { announceSignInEnded } from './live/announce.js';
 import { issueToken, TOKEN_LIFE_MS } from './tokens.js';
 
-/** Who is behind a sign-in, with their rights as they are now. Undefined once the sign-in has ended. */
-export const loadViewer = async (signInId) => {
-  const row = await sql`
+// Keyed by the roles' whole text, so it is never out of date. Requests then share what is worked out from the rights.
+const rightsFrom = remember((roles) => Object.freeze(mergeRights(JSON.parse(roles) ?? [])));
+
+const readViewers = async (signInIds) => {
+  const rows = await sql`
     SELECT users.id, users.name, users.email, users."roleIds", users."mustChangePassword", users."createdAt",
       sign_ins.id AS "signInId", sign_ins."limitedTo", sign_ins."expiresAt",
-      (SELECT json_agg(rights) FROM roles WHERE id = ANY(users."roleIds")) AS rights,
+      (SELECT json_agg(rights)::text FROM roles WHERE id = ANY(users."roleIds")) AS rights,
       (SELECT row_to_json(organisation) FROM (SELECT id, version, name, "timeZone", country, "idleMinutes" FROM organisations) organisation)
         AS organisation
     FROM sign_ins JOIN users ON users.id = sign_ins."userId"
-    WHERE sign_ins.id = ${signInId} AND users.active`.first();
-  return row && { ...row, rights: mergeRights(row.rights ?? []), today: dateIn(Date.now(), row.organisation.timeZone) };
+    WHERE sign_ins.id = ANY(ARRAY(SELECT unnest(${signInIds}::uuid[]))) AND users.active`.all();
+  const today = rows.length && dateIn(Date.now(), rows[0].organisation.timeZone);
+  return signInIds.map((signInId) => {
+    const row = rows.find((candidate) => candidate.signInId === signInId);
+    return row && { ...row, rights: rightsFrom(row.rights), today };
+  });
 };
+
+// Requests that arrive together share one query. Nothing is cached, so a change of rights holds from the next request.
+const viewers = new DataLoader(readViewers, { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 });
+
+/** Who is behind a sign-in, with their rights as they are now. Undefined once the sign-in has ended. */
+export const loadViewer = async (signInId) => (currentTransaction() ? (await readViewers([signInId]))[0] : viewers.load(signInId));
 
 export const describeViewer = ({ id, name, email, roleIds, mustChangePassword, rights, organisation }) => ({
   id,

@@ -1,4 +1,6 @@
 import { sql } from '../../db/sql.js';
+import { withCommit, writeCollected } from '../../db/transaction.js';
+import { lastOfEach } from '../../utils/lastOfEach.js';
 import { announce } from '../live/announce.js';
 
 const announceTo = async (id, kind, { caseIds = [], groupId, userIds = [] }) => {
@@ -10,13 +12,18 @@ const announceTo = async (id, kind, { caseIds = [], groupId, userIds = [] }) => 
 
 const idsOf = ({ caseIds = [], groupId, userIds = [] }) => [...caseIds, groupId, ...userIds].filter(Boolean);
 
+const posting = (items) => sql`
+  INSERT INTO handover_items
+  SELECT * FROM json_populate_recordset(NULL::handover_items, ${JSON.stringify(lastOfEach(items, ({ id, placeId }) => id + placeId))})
+  ON CONFLICT (id, "placeId") DO UPDATE SET at = excluded.at, "byUserId" = excluded."byUserId" RETURNING 1`;
+
 /** Puts a record at the top of the books of its places (`caseIds`, `groupId`, `userIds`), unread for all but the viewer. */
 export const postItem = async (viewer, kind, id, places) => {
-  await sql`
-    INSERT INTO handover_items (id, "placeId", kind, at, "byUserId")
-    SELECT ${id}, unnest(${idsOf(places)}::uuid[]), ${kind}, ${Date.now()}, ${viewer?.id}
-    ON CONFLICT (id, "placeId") DO UPDATE SET at = excluded.at, "byUserId" = excluded."byUserId"`.run();
+  for (const placeId of idsOf(places)) await withCommit(posting, { id, placeId, kind, at: Date.now(), byUserId: viewer?.id });
   await announceTo(id, kind, places);
 };
 
-export const withdrawItem = (id) => sql`DELETE FROM handover_items WHERE id = ${id}`.run();
+export const withdrawItem = async (id) => {
+  await writeCollected();
+  await sql`DELETE FROM handover_items WHERE id = ${id}`.run();
+};
