@@ -16,13 +16,13 @@ export const describeAgreement = (agreement, names) => {
 
 /**
  * What was written together, for every screen and page that reads it back: `[{ title, isClientVoice, items: [{ text, detail }] }]`.
- * It takes an entry or one of its earlier answers. The shared text comes first if `withText`.
+ * Sections of which there can be many share a `kind`. It takes an entry or one of its earlier answers. The shared text comes first if `withText`.
  */
 export const readBackSections = (entry, names, { withText = false } = {}) => {
   const sections = [
     withText && { title: `${names.worker} wrote`, items: [{ text: entry.text }] },
     { title: `${names.client} said`, isClientVoice: true, items: [{ text: entry.clientWords }] },
-    ...(entry.statements ?? []).map(({ name, text }) => ({ title: `${name} said`, items: [{ text }] })),
+    ...(entry.statements ?? []).map(({ name, text }) => ({ kind: 'statement', title: `${name} said`, items: [{ text }] })),
     {
       title: `${names.client} rated`,
       isClientVoice: true,

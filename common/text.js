@@ -21,3 +21,10 @@ export const matchesWords = (text, query) => {
 export const isBlank = (text) => !/[^\s\p{Cc}\p{Cf}\p{M}\uFFFC\u2800\u3164]/u.test(text ?? '');
 
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** The text as one line of at most so many characters, ending in “…” if there was more. */
+export const shortened = (text, most) => {
+  const line = text.trim().replace(/\s+/g, ' ');
+  const characters = [...line.slice(0, 2 * most + 1)];
+  return characters.length > most ? `${characters.slice(0, most).join('').trimEnd()}…` : line;
+};

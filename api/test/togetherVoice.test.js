@@ -209,6 +209,48 @@ describe('on paper', () => {
     expect(pages).toHaveLength(1);
   });
 
+  test("a visit too long for the page is shortened and says so, and the client's words give way last", async () => {
+    await device.write({ ...wholeVisit(), text: 'Mila went to school on four of five days.\n'.repeat(400) });
+    await finalise();
+    const { text, pages } = await pdfAt(`/entries/${entryId}/client-copy`);
+    for (const words of [...everything, 'it is shortened. Ask Anna for all of it.']) expect(text).toContain(words);
+    expect(pages).toHaveLength(1);
+  });
+
+  test('the copy is one page even with every part at its limit', async () => {
+    const [long, name] = [5000, 200].map((length) => 'WWWWWWWWWWWWWWWWWWWWWWWW '.repeat(200).slice(0, length));
+    const fifty = (item) => Array(50).fill(item);
+    const visit = await handOver(org, anna, { entryId, displayName: name });
+    await visit.write({
+      ...answer,
+      text: long.repeat(20),
+      clientWords: long,
+      clientComment: long,
+      clientRatings: [{ goalId, value: 10, note: long }],
+      statements: fifty({ name, text: long }),
+      agreements: fifty({ text: long, responsible: 'other', responsibleName: name, dueDate: '2031-03-01' }),
+    });
+    await finalise();
+    for (let count = 0; count < 3; count += 1) await anna.post('/entries', { amendsId: entryId, type: 'daily', text: long, state: 'final' });
+    const { text, pages } = await pdfAt(`/entries/${entryId}/client-copy`);
+    expect(text).toContain('No, I see it differently');
+    expect(pages).toHaveLength(1);
+  });
+
+  test('a review report leaves out a visit that is not for the client, or that the reader may not know of', async () => {
+    await device.write(wholeVisit());
+    await finalise();
+    const filed = await anna.post('/reviews', { caseId, state: 'final' });
+    expect(filed.entryIds).toEqual([]);
+    expect((await pdfAt(`/reviews/${filed.id}/pdf`)).text).toContain('Mondays are the hard ones.');
+    expect((await pdfAt(`/reviews/${filed.id}/pdf`, await addColleague({ 'entry.clientParticipated': 'none' }))).text).not.toMatch(
+      /Mondays|Withheld/
+    );
+
+    await changeEntry(anna, entryId, { notForClient: true });
+    expect((await pdfAt(`/reviews/${(await anna.post('/reviews', { caseId })).id}/pdf`)).text).not.toContain('Mondays');
+  });
+
   test('an entry that is not for the client has no copy', async () => {
     await device.write(answer);
     await changeEntry(anna, entryId, { state: 'final', notForClient: true });
@@ -219,7 +261,7 @@ describe('on paper', () => {
     await device.write(wholeVisit());
     await device.write({ clientResponse: 'partly' });
     expect((await finalise()).goalIds).toEqual([goalId]);
-    const review = await anna.post('/reviews', { caseId, entryIds: [entryId] });
+    const review = await anna.post('/reviews', { caseId });
 
     for (const address of [`/cases/${caseId}/export`, `/reviews/${review.id}/pdf`]) {
       const { text } = await pdfAt(address);

@@ -1,22 +1,29 @@
-import { openDraft } from '../src/queries/openDraft';
+import { firstValuesOf, openDraft } from '../src/queries/openDraft';
+import { dropEmptyDraft, finaliseAsShown } from '../src/queries/together';
 import { api, failureOf } from '../src/services/api';
 import { beginStay } from '../src/services/session';
 import { keepBothTexts } from '../src/utils/mergeDraft';
 import { useOrganisation } from '../../api/test/support/organisation.js';
+import { handOver, SIGNATURE } from '../../api/test/support/together.js';
 
 const org = useOrganisation();
 let anna;
 let caseId;
 
 const stored = async () => (await anna.get(`/entries?caseId=${caseId}`)).map(({ state, text }) => `${state}: ${text}`).sort();
+const open = (start) => {
+  let values = firstValuesOf(start);
+  const change = (changes) => (values = { ...values, ...changes });
+  return { ...openDraft(start, { read: () => values, adopt: change }), change };
+};
 const startDraft = (text) => {
-  const draft = openDraft({ caseId, type: 'daily', occurredAt: Date.now() });
+  const draft = open({ caseId, type: 'daily', occurredAt: Date.now() });
   draft.change({ text });
   return draft;
 };
 const onTwoDevices = async (text) => {
   const phone = startDraft(text);
-  return [phone, openDraft(await phone.save())];
+  return [phone, open(await phone.save())];
 };
 
 /** The next call reaches the server, but its answer does not come back. */
@@ -48,7 +55,7 @@ test.each([
 });
 
 test('an untouched entry that opened with a participant makes no draft', async () => {
-  await openDraft({ caseId, type: 'daily', participants: ['Sabine'] }).save();
+  await open({ caseId, type: 'daily', participants: ['Sabine'] }).save();
   expect(await stored()).toEqual([]);
 });
 
@@ -122,7 +129,61 @@ test('what is typed during a save stays, and goes out with the next one', async 
   });
   await draft.save();
   api.post.mockRestore();
-  expect([draft.state.get().values.text, draft.isUnsaved()]).toEqual(['One two', true]);
+  expect([draft.read().text, draft.isUnsaved()]).toEqual(['One two', true]);
   await Promise.all([draft.save(), draft.finalise(), draft.finalise()]);
   expect(await stored()).toEqual(['final: One two']);
+});
+
+describe('when the client answers on another device', () => {
+  let desk;
+  let id;
+  const storedDraft = () => anna.get(`/entries/${id}`);
+  const answer = async (fields) => (await handOver(org, anna, { entryId: id })).write({ clientResponse: 'agreed', signature: SIGNATURE, ...fields });
+
+  beforeEach(async () => {
+    desk = startDraft('Visit.');
+    ({ id } = await desk.save());
+  });
+
+  test.each([
+    ['an autosave', () => desk.save()],
+    ['finalising', () => desk.finalise()],
+    ['a live event', async () => desk.receive(await storedDraft())],
+  ])('%s leaves the answer standing, and the unsaved words go on as a new draft', async (name, meet) => {
+    desk.change({ text: 'Visit. An afterthought.' });
+    await answer({ text: 'Visit. Written together.' });
+    await meet();
+    expect(desk.state.get().notice).toBe('answered');
+    await desk.save();
+    expect(await stored()).toEqual(['draft: Visit. An afterthought.', 'draft: Visit. Written together.']);
+    expect(await storedDraft()).toMatchObject({ clientResponse: 'agreed', signature: SIGNATURE, earlierAnswers: null });
+  });
+
+  test('a change to what was not read back is saved beside the answer', async () => {
+    desk.change({ significant: true });
+    await answer({ text: 'Visit. Written together.' });
+    await desk.save();
+    expect(await storedDraft()).toMatchObject({ text: 'Visit. Written together.', significant: true, clientResponse: 'agreed' });
+  });
+
+  test('agreeing to void one answer does not void the next', async () => {
+    await answer();
+    await desk.receive(await storedDraft());
+    desk.waiveAnswerOf(desk.state.get().stored);
+    expect(desk.isHeld()).toBe(false);
+    await answer({ clientResponse: 'disagreed' });
+    await desk.receive(await storedDraft());
+    expect(desk.isHeld()).toBe(true);
+    desk.change({ text: 'Visit. A late key.' });
+    await desk.save();
+    expect(await storedDraft()).toMatchObject({ text: 'Visit.', clientResponse: 'disagreed' });
+  });
+
+  test('a device that has not seen it neither deletes it nor makes it final', async () => {
+    await answer();
+    await expect(finaliseAsShown(desk.state.get().stored)).rejects.toThrow('changed on another device');
+    expect(await desk.discard()).toBe(false);
+    await dropEmptyDraft(id);
+    expect(await storedDraft()).toMatchObject({ state: 'draft', clientResponse: 'agreed' });
+  });
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { changeEntry, prepareVisit } from '../../api/test/support/together.js';
+import { changeEntry, handOver, prepareVisit, SIGNATURE } from '../../api/test/support/together.js';
 import { DAY } from '../../common/dates.js';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { signInState } from '../src/services/signInState';
@@ -122,6 +122,22 @@ test('an answer does not pass to a text that was changed on another device, and 
     clientResponse: null,
     earlierAnswers: [{ clientResponse: 'agreed', text: 'Mila went to school.' }],
   });
+});
+
+test.each([
+  ['Keep it', { clientWords: null, clientResponse: 'agreed', signature: SIGNATURE, earlierAnswers: null }],
+  ['Go on', { clientWords: 'Mondays are hard.', clientResponse: null, signature: null, earlierAnswers: [{ clientResponse: 'agreed' }] }],
+])('an answer from another device is not voided unasked, and never passes to these words: %s', async (choice, stored) => {
+  await (await handOver(org, visit.anna, { entryId: visit.entryId })).write({ clientResponse: 'agreed', signature: SIGNATURE });
+  await type('In your own words', 'Mondays are hard.');
+  await press('Next');
+  await findPage('Answered on another device');
+  expect(await visit.stored()).toMatchObject({ clientWords: null, clientResponse: 'agreed' });
+
+  await press(choice);
+  await findPage('Is this right?');
+  await takeBack();
+  expect(await visit.stored()).toMatchObject(stored);
 });
 
 test('words that are unsaved when the token has long run out are saved with the password', async () => {

@@ -5,7 +5,7 @@ import { entries } from '../access/entry.js';
 import { requireCase } from '../access/membership.js';
 import { conflict, notFound } from '../errors.js';
 import { route } from '../middleware/route.js';
-import { clientCopyOf } from '../services/clientVoicePdf.js';
+import { clientCopyOf } from '../services/clientCopyPdf.js';
 import { readEntriesByIds } from '../services/entryFeed.js';
 import { readStoredFile } from '../services/fileStorage.js';
 import { logOpened, writeLog } from '../services/log.js';

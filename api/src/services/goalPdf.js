@@ -3,21 +3,18 @@ import { goalEntity, ratingEntity } from '../../../common/entities/goals.js';
 import { describeRater, formatChange, ofPerspective, perspectives, progressOf, responsibleOf } from '../../../common/goalProgress.js';
 import { can } from '../../../common/rights.js';
 import { sql } from '../db/sql.js';
-import { dateIn } from '../utils/zonedTime.js';
 import { chartBlocks } from './chartPdf.js';
 import { presentGoalFile, readGoalFile } from './goalFile.js';
-import { box, dotted, facts, heading, paragraph, table, together } from './pdf/index.js';
+import { box, dayOf, dotted, facts, heading, paragraph, table, together } from './pdf/index.js';
 
 const { fields } = goalEntity;
-
-const dayOf = (viewer, instant) => Number.isFinite(instant) && formatDate(dateIn(instant, viewer.organisation.timeZone));
 
 const titledTable = (title, columns, rows) => rows.length > 0 && [heading(title, { level: 3 }), table({ columns, rows })];
 
 const wordingBlocks = (viewer, goal) => [
   heading(goal.title ?? 'Goal', {
     level: 2,
-    aside: dotted(fields.status.choices[goal.status], dayOf(viewer, goal.status !== 'active' && goal.statusChangedAt)),
+    aside: dotted(fields.status.choices[goal.status], dayOf(goal.status !== 'active' && goal.statusChangedAt, viewer)),
   }),
   box([paragraph(goal.clientWording)], { tone: 'client', title: fields.clientWording.label }),
   facts([
@@ -29,7 +26,7 @@ const wordingBlocks = (viewer, goal) => [
 
 const progressBlocks = (viewer, ratings) => {
   if (!can(viewer.rights, 'rating.value') || !can(viewer.rights, 'rating.at')) return null;
-  const dated = ({ value, at }) => `${value} on ${dayOf(viewer, at)}`;
+  const dated = ({ value, at }) => `${value} on ${dayOf(at, viewer)}`;
   const rows = perspectives.flatMap((perspective) => {
     const progress = progressOf(ofPerspective(ratings, perspective));
     if (!progress) return [];
@@ -46,7 +43,7 @@ const actionBlocks = (viewer, actions) => {
     action.text,
     responsibleOf(action),
     action.dueDate && formatDate(action.dueDate),
-    dotted(dayOf(viewer, action.doneAt), action.doneByName),
+    dotted(dayOf(action.doneAt, viewer), action.doneByName),
   ];
   const titles = { false: 'Open actions', true: 'Actions done', undefined: 'Actions' };
   return Object.entries(titles).map(([done, title]) =>
@@ -58,7 +55,7 @@ const ratingBlocks = (viewer, ratings) =>
   titledTable(
     'Ratings',
     [{ title: 'Date' }, { title: 'Rating', share: 2.2 }, { title: 'Note', share: 3.2 }],
-    ratings.map((rating) => [dayOf(viewer, rating.at), rating.perspective && dotted(String(rating.value), describeRater(rating)), rating.note])
+    ratings.map((rating) => [dayOf(rating.at, viewer), rating.perspective && dotted(String(rating.value), describeRater(rating)), rating.note])
   );
 
 /** A presented goal file, goal by goal. `moreAbout(goal, ratings)` gives the blocks that end each goal's part. */

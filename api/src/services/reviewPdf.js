@@ -2,26 +2,25 @@ import { formatDate } from '../../../common/dates.js';
 import { caseEntity } from '../../../common/entities/cases.js';
 import { entryEntity } from '../../../common/entities/entries.js';
 import { reviewEntity } from '../../../common/entities/goals.js';
-import { can, redact } from '../../../common/rights.js';
+import { can, canRead, redact } from '../../../common/rights.js';
 import { countOf } from '../../../common/text.js';
 import { reviews } from '../access/review.js';
-import { formatInstantIn } from '../utils/zonedTime.js';
 import { readEntriesByIds } from './entryFeed.js';
 import { presentGoalFile } from './goalFile.js';
 import { goalFileBlocks } from './goalPdf.js';
 import { entryBlocks } from './pdf/entry.js';
-import { box, dotted, facts, flatten, heading, paragraph } from './pdf/index.js';
+import { box, dotted, facts, paragraph, titled, whenOf } from './pdf/index.js';
 import { contentOf } from './reviews.js';
 
-/** The picked entries as they stood in the report. Only one thing overrides that: an entry that must no longer be shown is withheld. */
-const readPickedEntries = async (viewer, picked) => {
-  const asPicked = new Map(picked.map((entry) => [entry.id, entry]));
-  const shown = (await readEntriesByIds(viewer, [...asPicked.keys()], { forClient: true })).map((entry) => {
-    const { goalIds, amendmentIds } = asPicked.get(entry.id);
+/** The entries as they stood in the report. Only one thing overrides that: an entry that must no longer be shown is withheld. */
+const readListedEntries = async (viewer, listed) => {
+  const asListed = new Map(listed.map((entry) => [entry.id, entry]));
+  const shown = (await readEntriesByIds(viewer, [...asListed.keys()], { forClient: true })).map((entry) => {
+    const { goalIds, amendmentIds } = asListed.get(entry.id);
     const amendments = entry.amendments.filter(({ id }) => amendmentIds.includes(id));
     return { ...entry, amendments, goalIds: entry.goalIds ? goalIds : [], goals: undefined, significant: undefined };
   });
-  return { shown, withheldCount: picked.length - shown.length };
+  return { shown, withheldCount: listed.length - shown.length };
 };
 
 const withheldNotice = (count) =>
@@ -30,26 +29,23 @@ const withheldNotice = (count) =>
     tone: 'warning',
   });
 
-const titled = (title, level, blocks) => flatten(blocks).length > 0 && [heading(title, { level }), blocks];
-
 /** A report as this reader may see it, for sendPdf. */
 export const reviewDocument = async (viewer, row) => {
   const review = reviews.present(viewer, row);
   const content = await contentOf(viewer, row);
   const client = redact(viewer.rights, caseEntity, content.client);
   const file = presentGoalFile(viewer, content);
-  const { shown, withheldCount } = await readPickedEntries(viewer, review.entryIds && can(viewer.rights, entryEntity) ? content.entries : []);
+  const mayKnowOf = ({ isUnpicked }) => (isUnpicked ? canRead(viewer.rights, entryEntity, 'writtenTogether') : review.entryIds);
+  const { shown, withheldCount } = await readListedEntries(viewer, can(viewer.rights, entryEntity) ? content.entries.filter(mayKnowOf) : []);
 
-  // An entry about several goals is printed once, under the first.
-  const homeOf = (entry) => file.goals.find(({ id }) => entry.goalIds.includes(id));
-  const entriesUnder = (goal) => shown.filter((entry) => homeOf(entry) === goal).map((entry) => entryBlocks(entry, viewer));
+  // An entry is printed once: with the visits, or else under the first of its goals.
+  const visits = { title: 'Written together' };
+  const homeOf = (entry) => (entry.writtenTogether ? visits : file.goals.find(({ id }) => entry.goalIds.includes(id)));
+  const entriesUnder = (home) => shown.filter((entry) => homeOf(entry) === home).map((entry) => entryBlocks(entry, viewer));
   const pointersFrom = (goal) =>
     shown
       .filter((entry) => entry.goalIds.includes(goal.id) && homeOf(entry) !== goal)
-      .map((entry) => {
-        const when = entry.occurredAt !== undefined && formatInstantIn(entry.occurredAt, viewer.organisation.timeZone);
-        return paragraph(dotted(when, `printed under “${homeOf(entry).title ?? 'Goal'}”`), { small: true });
-      });
+      .map((entry) => paragraph(dotted(whenOf(entry.occurredAt, viewer), `printed under “${homeOf(entry).title ?? 'Goal'}”`), { small: true }));
 
   const isFinal = review.state === 'final';
   const period = `${formatDate(review.periodFrom)} to ${formatDate(review.periodTo)}`;
@@ -61,18 +57,18 @@ export const reviewDocument = async (viewer, row) => {
       facts([
         ['Birth date', client.birthDate && formatDate(client.birthDate)],
         ['Written by', review.authorName && content.authorName],
-        ['Finished', isFinal && formatInstantIn(review.finalizedAt, viewer.organisation.timeZone)],
+        ['Finished', whenOf(review.finalizedAt, viewer)],
         ['Next review', review.nextReviewDate && formatDate(review.nextReviewDate)],
       ]),
       withheldNotice(withheldCount),
       titled(
         'Goals',
-        1,
-        goalFileBlocks(viewer, file, (goal) => titled('Entries', 3, [entriesUnder(goal), pointersFrom(goal)]))
+        goalFileBlocks(viewer, file, (goal) => titled('Entries', [entriesUnder(goal), pointersFrom(goal)], { level: 3 }))
       ),
-      titled('Further entries', 1, entriesUnder(undefined)),
-      titled(reviewEntity.fields.assessment.label, 1, paragraph(review.assessment)),
-      titled(reviewEntity.fields.clientView.label, 1, box([paragraph(review.clientView)], { tone: 'client', title: 'As noted by the worker' })),
+      titled(visits.title, entriesUnder(visits)),
+      titled('Further entries', entriesUnder(undefined)),
+      titled(reviewEntity.fields.assessment.label, paragraph(review.assessment)),
+      titled(reviewEntity.fields.clientView.label, box([paragraph(review.clientView)], { tone: 'client', title: 'As noted by the worker' })),
     ],
   };
 };

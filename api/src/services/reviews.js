@@ -41,9 +41,11 @@ export const defaultPeriod = async (viewer, caseId, periodTo = viewer.today) => 
 const gatherContent = async (viewer, review) => {
   const period = { from: review.periodFrom, to: review.periodTo };
   const { from, to } = instantsOf(period, viewer.organisation.timeZone);
+  // What was written together with the client is in it, picked or not.
   const entries = await sql`
-    SELECT id, "goalIds", ARRAY(SELECT id FROM entries later WHERE later."amendsId" = entries.id AND later.state = 'final') AS "amendmentIds"
-    FROM entries WHERE id = ANY(${review.entryIds}) AND ${reportable(review.caseId)} AND "occurredAt" >= ${from} AND "occurredAt" < ${to}
+    SELECT id, "goalIds", id <> ALL(${review.entryIds}) AS "isUnpicked",
+      ARRAY(SELECT id FROM entries later WHERE later."amendsId" = entries.id AND later.state = 'final') AS "amendmentIds"
+    FROM entries WHERE (id = ANY(${review.entryIds}) OR "writtenTogether") AND ${reportable(review.caseId)} AND "occurredAt" >= ${from} AND "occurredAt" < ${to}
     ORDER BY "occurredAt", id`.all();
   const client = await sql`SELECT "clientName", "birthDate" FROM cases WHERE id = ${review.caseId}`.first();
   return { client, entries, authorName: review.authorName ?? viewer.name, ...(await readGoalFile(viewer, review.caseId, period)) };
@@ -82,7 +84,11 @@ const save = async (viewer, review, before) => {
   if (review.state !== 'final') return write(review);
 
   const content = await gatherContent(viewer, review);
-  const row = await write({ ...review, entryIds: content.entries.map(({ id }) => id), finalizedAt: Date.now() });
+  const row = await write({
+    ...review,
+    entryIds: content.entries.filter(({ isUnpicked }) => !isUnpicked).map(({ id }) => id),
+    finalizedAt: Date.now(),
+  });
   await sql`INSERT INTO review_contents ("reviewId", content) VALUES (${row.id}, ${JSON.stringify(content)})`.run();
   await setNextReview(viewer, row);
   return row;

@@ -1,3 +1,4 @@
+import { pick } from '../../../common/pick.js';
 import { canWrite } from '../../../common/rights.js';
 import { changesFrom } from '../../../common/same.js';
 import { signInState } from '../services/signInState';
@@ -8,8 +9,6 @@ import { reviews } from './reviews';
 
 const textKeys = ['assessment', 'clientView'];
 const editedKeys = ['periodFrom', 'periodTo', 'entryIds', 'nextReviewDate', ...textKeys];
-
-const pick = (record, keys) => Object.fromEntries(keys.filter((key) => key in record).map((key) => [key, record[key]]));
 
 /**
  * A review report while it is being written. `start` is the stored draft, or the case and first values of a new one.

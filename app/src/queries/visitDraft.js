@@ -10,6 +10,7 @@ import { inputOf, isReadBack, noAnswer, valuesOf } from '../utils/visitValues';
 /**
  * The draft on the client's device. `state` has what the server last answered as `visit`, the `values` on the screen,
  * the last save's `failure`, and `isUnread` from when words come in from another device until the client has finished again.
+ * While `isOvertaken`, saving would void an answer that was given on another device, so nothing is sent until `overrule` or `giveWay`.
  */
 export const createVisitDraft = (opened) => {
   const state = createState({ visit: opened, values: valuesOf(opened.entry) });
@@ -48,11 +49,15 @@ export const createVisitDraft = (opened) => {
       if (same(base[key], mine[key])) return theirs[key];
       return ['text', 'clientWords'].includes(key) ? keepBothTexts(base[key] ?? '', mine[key] ?? '', theirs[key]) : state.get().values[key];
     };
-    change(Object.fromEntries(foreign.map(([key]) => [key, merged(key)])));
-    update({ visit: { ...state.get().visit, entry }, ...(foreign.length && { isUnread: true }) });
+    const isAnswerKey = ([key]) => answerKeys.includes(key);
+    const isAnsweredAnew = entry.answeredAt !== state.get().visit.entry.answeredAt || foreign.some(isAnswerKey);
+    const isOvertaken = isAnswered(entry) && isAnsweredAnew && foreign.length > 0;
+    change(Object.fromEntries(foreign.filter((field) => !isAnswerKey(field)).map(([key]) => [key, merged(key)])));
+    update({ visit: { ...state.get().visit, entry }, isOvertaken, ...(foreign.length && { isUnread: true }) });
   };
 
   const send = async (input) => {
+    if (state.get().isOvertaken) throw new Error('This entry was answered on another device.');
     const changes = changesTo(input);
     if (!changes) return;
     const { version } = state.get().visit.entry;
@@ -93,5 +98,12 @@ export const createVisitDraft = (opened) => {
     update({ isUnread: false });
   };
 
-  return { state, change, finish, save, isUnsaved: () => givenAnswers.length > 0 || Boolean(changesTo(currentInput())) };
+  const overrule = () => update({ isOvertaken: false });
+
+  const giveWay = () => {
+    givenAnswers.length = 0;
+    update({ isOvertaken: false, failure: null, values: valuesOf(state.get().visit.entry) });
+  };
+
+  return { state, change, finish, overrule, giveWay, save, isUnsaved: () => givenAnswers.length > 0 || Boolean(changesTo(currentInput())) };
 };

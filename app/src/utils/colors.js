@@ -58,4 +58,11 @@ const dark = {
 
 export const isDark = Appearance.getColorScheme() === 'dark';
 
-export default isDark ? dark : light;
+const colors = isDark ? dark : light;
+
+const furtherSeries = isDark ? ['#8ab4ff', '#d3a4f5', '#ff94bd', '#9ad67a', '#c5cbdc'] : ['#2457c5', '#8a3ab9', '#c2185b', '#3f7d20', '#46506b'];
+
+/** The lines of a chart that compares. None is amber. */
+export const seriesColors = [colors.accent, ...furtherSeries];
+
+export default colors;

@@ -7,18 +7,14 @@ import { dateIn } from '../../utils/zonedTime.js';
 import { readCaseFields } from '../caseFields.js';
 import { goalBlocks } from '../goalPdf.js';
 import { describeRemoval, entryBlocks } from '../pdf/entry.js';
-import { box, contents, dotted, facts, flatten, heading, listed, pageBreak, paragraph, table } from '../pdf/index.js';
+import { box, contents, dayOf, dotted, facts, flatten, heading, listed, pageBreak, paragraph, table, titled } from '../pdf/index.js';
 import { gatherExport } from './gather.js';
 
 const ENTRIES_PER_TURN = 100;
 
 const monthNames = new Intl.DateTimeFormat('en-GB', { month: 'long', year: 'numeric', timeZone: 'UTC' });
 
-const dayOf = (instant, viewer) => typeof instant === 'number' && formatDate(dateIn(instant, viewer.organisation.timeZone));
-
 const inLines = (...parts) => parts.filter(Boolean).join('\n');
-
-const section = (title, blocks) => flatten(blocks).length > 0 && [heading(title), blocks];
 
 const describePeriod = ({ from, to }) => {
   if (from && to) return `${formatDate(from)} to ${formatDate(to)}`;
@@ -97,10 +93,10 @@ export const caseDocument = async (viewer, caseId, choice) => {
       heading('Contents', { level: 3 }),
       contents(),
       pageBreak(),
-      section('Contacts', contactTable(contacts)),
-      section('Goals', goalChoice && (await goalBlocks(viewer, caseId, goalChoice))),
-      section('Documentation', await documentationBlocks(entries, viewer, { withMarks: !forClient })),
-      section('Attachments and files', fileTable(files, entries, viewer)),
+      titled('Contacts', contactTable(contacts)),
+      titled('Goals', goalChoice && (await goalBlocks(viewer, caseId, goalChoice))),
+      titled('Documentation', await documentationBlocks(entries, viewer, { withMarks: !forClient })),
+      titled('Attachments and files', fileTable(files, entries, viewer)),
     ],
   };
 };

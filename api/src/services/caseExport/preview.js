@@ -1,6 +1,6 @@
 import { entryEntity } from '../../../../common/entities/entries.js';
 import { can, canRead } from '../../../../common/rights.js';
-import { isBlank } from '../../../../common/text.js';
+import { isBlank, shortened } from '../../../../common/text.js';
 import { entries } from '../../access/entry.js';
 import { allOf, sql } from '../../db/sql.js';
 import { openExport, readAll, readContacts, within } from './gather.js';
@@ -13,7 +13,7 @@ const inShort = ({ id, amendsId, type, occurredAt, authorName, text, form }) => 
   type,
   occurredAt,
   authorName,
-  text: text?.length > EXCERPT_CHARACTERS ? `${text.slice(0, EXCERPT_CHARACTERS).toWellFormed()}…` : text || form?.name,
+  text: text ? shortened(text, EXCERPT_CHARACTERS) : form?.name,
 });
 
 const markedEntries = async (viewer, caseId, period) => {

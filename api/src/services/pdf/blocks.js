@@ -15,6 +15,9 @@ export const listed = (names) => names?.map(isolated).join(', ');
 /** Levels 1 and 2 are in the contents. `aside` is small text at the right. */
 export const heading = (text, { level = 1, aside } = {}) => isPresent(text) && { type: 'heading', text, level, aside };
 
+/** The blocks under a heading, or nothing if there are none. */
+export const titled = (title, blocks, options) => flatten(blocks).length > 0 && [heading(title, options), blocks];
+
 /** Keeps line breaks. `style` takes `bold`, `small`, `size`, `colour` and `keepWithNext`. */
 export const paragraph = (text, style = {}) => isPresent(text) && { type: 'paragraph', text: String(text), style };
 

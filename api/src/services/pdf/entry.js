@@ -1,11 +1,10 @@
 import { entryEntity } from '../../../../common/entities/entries.js';
 import { describeLateness } from '../../../../common/entryRules.js';
 import { listAnswers } from '../../../../common/procedures.js';
-import { dateIn, formatInstantIn } from '../../utils/zonedTime.js';
+import { dateIn } from '../../utils/zonedTime.js';
 import { clientVoiceBlocks } from '../clientVoicePdf.js';
 import { box, dotted, facts, heading, listed, paragraph, rule, together } from './blocks.js';
-
-const when = (instant, viewer) => instant !== undefined && formatInstantIn(instant, viewer.organisation.timeZone);
+import { whenOf } from './dates.js';
 
 const writtenLater = (entry, viewer) => describeLateness(entry, (instant) => dateIn(instant, viewer.organisation.timeZone));
 
@@ -26,18 +25,19 @@ const contentBlocks = (entry, viewer) => [
 ];
 
 const amendmentBlock = (amendment, viewer) =>
-  box(contentBlocks(amendment, viewer), { title: dotted('Amendment', amendment.authorName, when(amendment.finalizedAt, viewer)) });
+  box(contentBlocks(amendment, viewer), { title: dotted('Amendment', amendment.authorName, whenOf(amendment.finalizedAt, viewer)) });
 
 /** A presented entry (see entryFeed.js) with its amendments. The team's marks show only `withMarks`. */
 export const entryBlocks = (entry, viewer, { withMarks = false } = {}) => {
   const type = entryEntity.fields.type.choices[entry.type];
   const tags = dotted(
     entry.writtenTogether ? 'Written together' : entry.clientParticipated && 'Client took part',
+    entry.followsId && "Worker's own view",
     withMarks && entry.significant && 'Significant',
     withMarks && entry.notForClient && "Not for the client's copy"
   );
   const blocks = [
-    heading(dotted(when(entry.occurredAt, viewer), type) || 'Entry', { level: 3, aside: dotted(entry.authorName, writtenLater(entry, viewer)) }),
+    heading(dotted(whenOf(entry.occurredAt, viewer), type) || 'Entry', { level: 3, aside: dotted(entry.authorName, writtenLater(entry, viewer)) }),
     paragraph(tags, { small: true, bold: true, keepWithNext: true }),
     contentBlocks(entry, viewer),
     entry.amendments?.map((amendment) => amendmentBlock(amendment, viewer)),

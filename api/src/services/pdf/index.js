@@ -5,6 +5,7 @@ import { formatInstantIn } from '../../utils/zonedTime.js';
 import { flatten } from './blocks.js';
 
 export * from './blocks.js';
+export * from './dates.js';
 export { colours, TEXT_WIDTH } from './style.js';
 
 // Setting a long file takes seconds, which the thread that answers requests cannot spare.

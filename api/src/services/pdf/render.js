@@ -31,8 +31,11 @@ const render = async ({ title, subtitle, header, footer, versions }) => {
   const pen = createPen(document);
   const { lines } = createTypesetter(pen);
 
-  const layouts = versions.map((blocks) => layOut(flatten([titleBlocks({ title, subtitle }), blocks]), lines));
-  const pages = layouts.find(({ length }) => length === 1) ?? layouts[0];
+  let pages;
+  for (const blocks of versions) {
+    pages = layOut(flatten([titleBlocks({ title, subtitle }), blocks]), lines);
+    if (pages.length === 1) break;
+  }
 
   const pageNumbers = new Map(
     pages.flatMap((placed, index) => placed.filter(({ strip }) => strip.anchor).map(({ strip }) => [strip.anchor, index + 1]))

@@ -1,6 +1,6 @@
 import { answerKeys, changesReadBack, isAnswered, readBackKeys } from '../../../../common/clientVoice.js';
+import { pick } from '../../../../common/pick.js';
 import { same } from '../../../../common/same.js';
-import { pick } from '../../utils/pick.js';
 
 const noAnswer = { clientResponse: null, clientComment: null, signature: null, signaturePath: null, answeredAt: null };
 

@@ -1,13 +1,13 @@
 import { caseEntity } from '../../../../common/entities/cases.js';
 import { actionEntity, goalEntity } from '../../../../common/entities/goals.js';
 import { limits } from '../../../../common/limits.js';
+import { pick } from '../../../../common/pick.js';
 import { canRead } from '../../../../common/rights.js';
 import { firstNameOf, wordingOf } from '../../../../common/together.js';
 import { actions } from '../../access/action.js';
 import { userName } from '../../access/membership.js';
 import { goals } from '../../access/goal.js';
 import { sql } from '../../db/sql.js';
-import { pick } from '../../utils/pick.js';
 
 // These two are all that a client can ever see of a goal or an action.
 export const goalsForClient = (viewer, rows) =>

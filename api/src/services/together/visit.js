@@ -1,12 +1,12 @@
 import { isFilled } from '../../../../common/clientVoice.js';
 import { entryEntity } from '../../../../common/entities/entries.js';
+import { pick } from '../../../../common/pick.js';
 import { can, canWrite } from '../../../../common/rights.js';
 import { firstNameOf, visitKeys, wordingOf } from '../../../../common/together.js';
 import { entries } from '../../access/entry.js';
 import { sql } from '../../db/sql.js';
 import { inTransaction } from '../../db/transaction.js';
 import { badInput, conflict, forbidden, notFound } from '../../errors.js';
-import { pick } from '../../utils/pick.js';
 import { changeDraft } from '../entries.js';
 import { withStoredSignature } from '../signatures.js';
 import { actionsForClient, goalsForClient } from './offer.js';

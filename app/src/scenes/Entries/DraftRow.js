@@ -1,28 +1,18 @@
 import { mdiFileDocumentEditOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { DAY } from '../../../../common/dates.js';
-import { countOf } from '../../../../common/text.js';
+import { countOf, shortened } from '../../../../common/text.js';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { fileNameOf } from './describeEntry';
 
 const PREVIEW_LENGTH = 70;
 
-const previewOf = (text = '') => {
-  const characters = [
-    ...text
-      .trim()
-      .slice(0, 4 * PREVIEW_LENGTH)
-      .replace(/\s+/g, ' '),
-  ];
-  return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
-};
-
 /** One of my drafts. It stands out once it is a day old. */
 const DraftRow = ({ draft, inFile }) => {
   const navigation = useNavigation();
   const days = Math.floor((Date.now() - draft.createdAt) / DAY);
-  const kind = draft.amendsId ? 'Draft amendment' : 'Draft';
+  const kind = draft.amendsId ? 'Draft amendment' : draft.writtenTogether ? 'Draft written together' : 'Draft';
   return (
     <ListRow
       icon={mdiFileDocumentEditOutline}
@@ -30,7 +20,7 @@ const DraftRow = ({ draft, inFile }) => {
       subtitle={
         <>
           {days >= 1 ? <Text variant="small" bold color="danger" children={`Unfinished for ${countOf(days, 'day')}${inFile ? ' · ' : ''}`} /> : null}
-          {inFile || days < 1 ? previewOf(draft.text) : null}
+          {inFile || days < 1 ? shortened(draft.text || draft.clientWords || '', PREVIEW_LENGTH) : null}
         </>
       }
       value={inFile ? 'Edit' : 'Continue'}

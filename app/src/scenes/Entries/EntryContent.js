@@ -1,8 +1,6 @@
-import styled from 'styled-components/native';
 import { excerptOf, searchedTexts } from '../../../../common/entrySearch.js';
+import Inset from '../../components/Inset';
 import Text from '../../components/Text';
-import colors from '../../utils/colors';
-import { radius } from '../../utils/theme';
 import { formatInstant } from '../../utils/time';
 import AttachmentList from '../Files/AttachmentList';
 import ProcedureAnswers from '../Procedures/ProcedureAnswers';
@@ -37,19 +35,12 @@ const EntryContent = ({ entry, amendments = entry.amendments, ...view }) => (
   <>
     <Parts entry={entry} {...view} />
     {amendments?.map((amendment) => (
-      <Amendment key={amendment.id}>
+      <Inset key={amendment.id} style={{ gap: 2 }}>
         <Text variant="small">{joinParts('Amendment', amendment.authorName, amendment.finalizedAt && formatInstant(amendment.finalizedAt))}</Text>
         <Parts entry={amendment} {...view} />
-      </Amendment>
+      </Inset>
     ))}
   </>
 );
-
-const Amendment = styled.View`
-  gap: 2px;
-  padding: 9px 12px;
-  border-radius: ${radius.input}px;
-  background-color: ${colors.sheet};
-`;
 
 export default EntryContent;

@@ -8,7 +8,7 @@ import DraftEditor from './Editor/DraftEditor';
 import { useOpening } from './Editor/useOpening';
 import EntryCard from './EntryCard';
 
-/** Opens the draft `entryId`, or a new entry for `caseId`, `groupId`, `amendsId` or `followsId`. */
+/** Opens the draft `entryId`, or a new entry for `caseId`, `groupId`, `amendsId` or `followsId`, preset from a `contactId` or an `appointmentId`. */
 const EntryEditor = ({ route }) => {
   const rights = useRights();
   // Once open, the editor stays open: neither a lost right nor its own new address may take typed text off the screen.

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { searchedTexts } from '../../../../common/entrySearch.js';
 import { can } from '../../../../common/rights.js';
+import { shortened } from '../../../../common/text.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
@@ -13,7 +14,7 @@ import { joinParts } from './describeEntry';
 const PAGE_ROWS = 4;
 const PREVIEW_CHARACTERS = 600;
 
-const previewOf = (entry) => searchedTexts(entry)[0]?.text.slice(0, PREVIEW_CHARACTERS).replace(/\s+/g, ' ');
+const previewOf = (entry) => shortened(searchedTexts(entry)[0]?.text ?? '', PREVIEW_CHARACTERS);
 
 const SignificantEntries = ({ theCase }) => {
   const navigation = useNavigation();

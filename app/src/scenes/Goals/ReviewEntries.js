@@ -1,6 +1,7 @@
 import { addDays, formatDate } from '../../../../common/dates.js';
 import { can } from '../../../../common/rights.js';
 import * as schemas from '../../../../common/schemas.js';
+import { shortened } from '../../../../common/text.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -16,12 +17,11 @@ import { titleOf } from './planning';
 
 const EXCERPT_LENGTH = 160;
 
-const excerptOf = (entry) => {
-  const letters = [...(entry.text || entry.clientWords || entry.form?.name || '').replace(/\s+/g, ' ')];
-  return letters.slice(0, EXCERPT_LENGTH).join('') + (letters.length > EXCERPT_LENGTH ? '…' : '');
-};
+const excerptOf = (entry) => shortened(entry.text || entry.clientWords || entry.form?.name || '', EXCERPT_LENGTH);
 
-const labelOf = ({ occurredAt, authorName }) => [occurredAt && formatDate(dateOf(occurredAt)), authorName].filter(Boolean).join(' · ') || 'Entry';
+const labelOf = ({ occurredAt, authorName, writtenTogether }) =>
+  [occurredAt && formatDate(dateOf(occurredAt)), authorName, writtenTogether && 'Written together, always included'].filter(Boolean).join(' · ') ||
+  'Entry';
 
 const GoalEntries = ({ goal, filter, value, onChange, disabled }) => {
   const query = entries.usePages({ ...finalEntries, ...filter, goalId: goal.id }, { keepPrevious: true });
@@ -30,9 +30,9 @@ const GoalEntries = ({ goal, filter, value, onChange, disabled }) => {
       key={entry.id}
       label={labelOf(entry)}
       detail={excerptOf(entry)}
-      value={value.includes(entry.id)}
+      value={entry.writtenTogether || value.includes(entry.id)}
       onChange={() => onChange(toggled(value, entry.id))}
-      disabled={disabled}
+      disabled={Boolean(disabled || entry.writtenTogether)}
     />
   );
   return (

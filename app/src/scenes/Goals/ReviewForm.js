@@ -60,7 +60,9 @@ const ReviewForm = ({ start, clientName }) => {
       actions={mayDelete ? <Button iconOnly saves kind="header" icon={mdiDeleteOutline} label="Delete draft" onPress={remove} /> : null}
       footer={footer}
     >
-      <Text color="muted">Each goal’s wording, chart, ratings and actions for the period are included by themselves.</Text>
+      <Text color="muted">
+        The report has each goal’s wording, chart, ratings and actions for the period, and all that was written together with the client.
+      </Text>
       <Row top>
         <Field grow name="periodFrom" clearable={false} />
         <Field grow name="periodTo" clearable={false} />

@@ -1,7 +1,6 @@
 import { comparisonStyle, perspectiveStyles } from '../../../../common/chart/shapes.js';
 import { ofPerspective } from '../../../../common/goalProgress.js';
-import colors from '../../utils/colors';
-import { seriesColors } from '../../utils/seriesColors';
+import colors, { seriesColors } from '../../utils/colors';
 import { titleOf } from './planning';
 
 /** One goal: a line for the staff and one for the client. */

@@ -4,16 +4,16 @@ import { useState } from 'react';
 import { confirmDiscard } from '../../components/forms/useLeaveGuard';
 import { openReviewDraft } from '../../queries/openReviewDraft';
 import { useAutosave } from '../../queries/useAutosave';
-import { useLatest } from '../../utils/useLatest';
+import { useFormAccess } from '../../queries/useFormAccess';
 
 /** Keeps the surrounding form saved as a draft, also on leaving. `attempt(work)` shows a failure in the form and gives whether it went well. */
 export const useReviewDraft = (start) => {
   const navigation = useNavigation();
-  const { values, setValues, setErrors, setStatus } = useFormikContext();
-  const latest = useLatest(values);
+  const form = useFormikContext();
+  const { setErrors, setStatus } = form;
+  const access = useFormAccess(form);
   const [, redraw] = useState();
-  const adopt = (changes) => setValues((latest.current = { ...latest.current, ...changes }));
-  const [draft] = useState(() => openReviewDraft(start, { read: () => latest.current, adopt }));
+  const [draft] = useState(() => openReviewDraft(start, access));
 
   const attempt = async (work) => {
     try {

@@ -19,7 +19,7 @@ const BigButton = ({ label, icon, kind = 'filled', size = kind === 'text' ? 17 :
   return (
     <Shape $fill={fill} $edge={edge} $grow={grow} $isPlain={kind === 'text'} {...props}>
       {icon ? <Icon path={icon} color={ink} size={22 * scale} /> : null}
-      <BigText bold size={size} color={ink} mostScale={mostScale}>
+      <BigText bold size={size} color={ink} mostScale={mostScale} style={grow && { textAlign: 'center' }}>
         {label}
       </BigText>
     </Shape>

@@ -1,12 +1,12 @@
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
-import { drawingState } from '../../components/useStrokes';
 import colors from '../../utils/colors';
 import { radius, READABLE_WIDTH } from '../../utils/theme';
 import LockedHeader from './LockedHeader';
+import ScrollingPage from './ScrollingPage';
 import { useTextScale } from './textScale';
 import { useBackKey } from './useBackKey';
 
@@ -20,27 +20,20 @@ import { useBackKey } from './useBackKey';
  */
 const LockedScreen = ({ page, scrollRef, onBack, notice, footer, children, ...header }) => {
   const insets = useSafeAreaInsets();
-  const isDrawing = drawingState.useValue();
   const maxWidth = READABLE_WIDTH * useTextScale(1.3);
   const centred = (gutter) => ({ width: '100%', maxWidth, alignSelf: 'center', paddingHorizontal: gutter });
   useBackKey(onBack);
 
   return (
     <Frame behavior="padding" role="main" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
-      <ScrollView
-        key={page}
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        scrollEnabled={Platform.OS === 'web' || !isDrawing}
-        contentContainerStyle={{ flexGrow: 1 }}
-      >
+      <ScrollingPage key={page} ref={scrollRef}>
         <LockedHeader {...header} style={[centred(16), { paddingTop: 8, paddingBottom: 14 }]} />
         <Sheet>
           <Column gap={18} style={[centred(14), { flexGrow: 1, paddingTop: 16, paddingBottom: 24 }]}>
             {children}
           </Column>
         </Sheet>
-      </ScrollView>
+      </ScrollingPage>
       <Footer style={{ paddingBottom: insets.bottom }}>
         {notice ? <View style={centred(12)}>{notice}</View> : null}
         {footer ? (

@@ -39,7 +39,7 @@ const PreviewForm = ({ offer, caseId, draft, occurredAt }) => {
   const actions = offer.actions.map((action) => ({
     id: action.id,
     label: action.text,
-    detail: describeAgreement(action, { client: names.client }),
+    detail: describeAgreement(action, { client: displayName ?? 'The client' }),
     tag: !action.agreedTogether && 'Set by staff',
     isShown: picks[action.id] ?? action.agreedTogether,
   }));
@@ -76,7 +76,7 @@ const PreviewForm = ({ offer, caseId, draft, occurredAt }) => {
         title="Goals to rate"
         items={goals}
         onPick={pick}
-        note="Indicators, notes and the staff's ratings are never shown."
+        note="The client can see their own earlier ratings. Indicators, notes and the staff's ratings are never shown."
         none="This case has no active goals, so this step is left out."
       />
       <ShownItems title="Open agreements to tick off" items={actions} onPick={pick} none="There are no open agreements." />

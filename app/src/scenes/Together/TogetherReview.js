@@ -6,6 +6,7 @@ import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { entries } from '../../queries/entries';
+import { finaliseAsShown } from '../../queries/together';
 import ClientVoice from './ClientVoice';
 
 /** Where the worker lands after taking the device back: the entry as the client left it, ready to be made final. */
@@ -22,7 +23,7 @@ const TogetherReview = ({ navigation, route: { params } }) => {
     </>
   ) : (
     <>
-      <Button grow saves label="Save as final" onPress={() => entries.patch(entry, { state: 'final' })} />
+      <Button grow saves label="Save as final" onPress={() => finaliseAsShown(entry)} />
       <Button kind="outlined" label="Keep as draft" onPress={openFile} />
     </>
   );

@@ -18,7 +18,7 @@ const footerButton = (label, onPress, kind) => <BigButton mostScale={1.3} grow={
 /** Leads through the pages of a visit, and saves as it goes. */
 const VisitSteps = ({ opened, purpose }) => {
   const [draft] = useState(() => createVisitDraft(opened));
-  const { visit, values, failure, isUnread } = draft.state.useValue();
+  const { visit, values, failure, isUnread, isOvertaken } = draft.state.useValue();
   useAutosave(draft);
 
   const pages = pagesOf(opened);
@@ -75,6 +75,25 @@ const VisitSteps = ({ opened, purpose }) => {
     buttons: [footerButton('Change', () => setAcceptsLapse(true), 'outlined'), footerButton('Keep it', () => goTo(answerAt))],
   });
 
+  const overtakenWarning = () => {
+    const choose = (resolve) => () => {
+      resolve();
+      goTo(answerAt);
+    };
+    return {
+      page: 'overtaken',
+      title: 'Answered on another device',
+      body: (
+        <OneMessage
+          icon={mdiDrawPen}
+          message="Keep that answer, or go on with what is here?"
+          detail="If you keep it, the latest changes here are dropped. If you go on, that answer no longer counts and we ask you again."
+        />
+      ),
+      buttons: [footerButton('Go on', choose(draft.overrule), 'outlined'), footerButton('Keep it', choose(draft.giveWay))],
+    };
+  };
+
   const stepPage = ({ Page, title, progress, keys, isAnswer, ...props }) => ({
     page: at,
     title,
@@ -98,7 +117,12 @@ const VisitSteps = ({ opened, purpose }) => {
   });
 
   const isWarning = at < answerAt && isAnswered(input) && !acceptsLapse;
-  const { body, buttons, ...frame } = at > answerAt ? lastPage() : isWarning ? lapseWarning() : stepPage(pages[at]);
+  const currentPage = () => {
+    if (isOvertaken) return overtakenWarning();
+    if (at > answerAt) return lastPage();
+    return isWarning ? lapseWarning() : stepPage(pages[at]);
+  };
+  const { body, buttons, ...frame } = currentPage();
   const isThrownAway = purpose.startsEmpty && isEmptyVisit(values) && !visit.entry.hasEarlierAnswers;
   const isLost = failure && !['offline', 'token_expired'].includes(failure.code);
 
@@ -107,10 +131,10 @@ const VisitSteps = ({ opened, purpose }) => {
       <LockedScreen
         {...frame}
         scrollRef={scrollRef}
-        overline={frame.progress ? `Writing together · step ${frame.progress.step} of ${frame.progress.of}` : 'Writing together'}
+        overline={frame.progress ? `Writing together · step\u00a0${frame.progress.step}\u00a0of\u00a0${frame.progress.of}` : 'Writing together'}
         onStaff={askForStaff}
         onBack={isLeaving ? () => setIsLeaving(false) : isWarning ? () => goTo(answerAt) : goBack}
-        notice={<SaveNotice failure={failure} isUnread={isUnread} worker={names.worker} />}
+        notice={!isOvertaken && <SaveNotice failure={failure} isUnread={isUnread} worker={names.worker} />}
         footer={
           <>
             {buttons[0]}

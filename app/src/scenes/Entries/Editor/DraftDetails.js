@@ -7,15 +7,14 @@ import EntryGoals from '../../Goals/EntryGoals';
 import { fileOf } from '../describeEntry';
 import SwitchRow from '../SwitchRow';
 import ParticipantsRow from './ParticipantsRow';
-import { useDraftValues } from './useDraftValues';
 import WhenRow from './WhenRow';
+import { withValues } from './withValues';
 
 const keys = ['occurredAt', 'clientParticipated', 'participants', 'goalIds', 'goalRatings', 'attachmentIds', 'significant', 'notForClient'];
 
 /** Everything about an entry but its words. An amendment has only attachments of its own. */
-const DraftDetails = ({ draft }) => {
+const DraftDetails = ({ draft, ...values }) => {
   const rights = useRights();
-  const values = useDraftValues(draft, keys);
   const wasWrittenTogether = draft.state.useValue(({ stored }) => Boolean(stored?.writtenTogether));
   const { caseId, amendsId } = draft.place;
   const file = fileOf(draft.place);
@@ -49,4 +48,4 @@ const DraftDetails = ({ draft }) => {
   );
 };
 
-export default DraftDetails;
+export default withValues(keys, DraftDetails);

@@ -1,105 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
-import Button from '../../../components/Button';
-import Column from '../../../components/Column';
-import Screen from '../../../components/Screen';
-import Section from '../../../components/Section';
-import { entries } from '../../../queries/entries';
-import { READABLE_WIDTH, useIsWide } from '../../../utils/theme';
-import ClientVoice from '../../Together/ClientVoice';
-import EntryCard from '../EntryCard';
-import CaseNotes, { useNotableCases } from './CaseNotes';
-import DraftDetails from './DraftDetails';
-import DraftForm from './DraftForm';
-import DraftNotices from './DraftNotices';
-import DraftText from './DraftText';
-import EditorActions from './EditorActions';
+import { FormikProvider } from 'formik';
+import { useState } from 'react';
+import EditorScreen from './EditorScreen';
 import FinalDialog from './FinalDialog';
-import SaveStatus from './SaveStatus';
-import TypeTabs from './TypeTabs';
+import { useDraftForm } from './useDraftForm';
 import { useFinalising } from './useFinalising';
 import { useKeptDraft } from './useKeptDraft';
 
-const TWO_COLUMNS_FROM = 1100;
-const SIDE_WIDTH = 370;
-const COLUMN_GAP = 32;
-
-const wordingOf = ({ id, amendsId, followsId, groupId }) => {
-  if (amendsId) return { title: 'Amendment', placeholder: 'What should be corrected or added?' };
-  if (followsId) return { title: 'My own view', placeholder: 'How do you see it?' };
-  return { title: id ? 'Draft' : 'New entry', placeholder: groupId ? 'What happened in the group?' : 'What happened?' };
-};
-
+/** This is drawn on every key, and the screen under it is not. */
 const DraftEditor = ({ start, fileName }) => {
-  const navigation = useNavigation();
-  const isWide = useIsWide();
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM;
-  const { draft, isDone } = useKeptDraft(start);
-  const finalising = useFinalising(draft, isDone);
-  const notable = useNotableCases(draft);
-  const voice = draft.state.useValue(({ stored }) => (stored?.writtenTogether ? stored : null));
-  const { amendsId, followsId } = draft.place;
-  const linked = entries.useOne(amendsId ?? followsId).data;
-  const { title, placeholder } = wordingOf(start);
-
-  // A failure shows in the editor, beside the text that it kept.
-  const saveAndClose = () =>
-    draft.save().then(
-      () => navigation.goBack(),
-      () => {}
-    );
-
-  const quote = linked ? (
-    <Section title={amendsId ? 'The original' : 'Written together'} children={<EntryCard entry={linked} inFile quoted />} />
-  ) : null;
-  const footer = (
-    <Column grow>
-      <DraftNotices draft={draft} />
-      <View style={{ flexDirection: 'row', gap: 10 }}>
-        <Button saves grow={!isWide} kind="outlined" label="Save draft" onPress={saveAndClose} />
-        <Button saves grow={!isWide} label="Save as final" onPress={finalising.ask} />
-      </View>
-    </Column>
-  );
+  const [isAsking, setIsAsking] = useState(false);
+  const { form, draft } = useDraftForm(start, () => setIsAsking(true));
+  const isDone = useKeptDraft(draft);
+  const close = () => setIsAsking(false);
+  const { confirm, isBusy, isFinal } = useFinalising({ draft, isDone, isAsking, ask: form.submitForm, close });
 
   return (
-    <Screen
-      closes
-      title={title}
-      subtitle={
-        <>
-          {fileName} · <SaveStatus draft={draft} />
-        </>
-      }
-      actions={<EditorActions draft={draft} isDone={isDone} />}
-      header={amendsId ? null : <TypeTabs draft={draft} />}
-      footer={footer}
-      maxWidth={READABLE_WIDTH + (hasTwoColumns ? COLUMN_GAP + SIDE_WIDTH : 0)}
-    >
-      <View style={{ flexGrow: 1, flexDirection: hasTwoColumns ? 'row' : 'column', rowGap: 14, columnGap: COLUMN_GAP }}>
-        <Column gap={14} style={hasTwoColumns ? { flex: 1 } : { flexGrow: 1 }}>
-          {hasTwoColumns ? null : quote}
-          <DraftText draft={draft} placeholder={placeholder} disabled={finalising.isAsking} style={{ flexGrow: 1 }} />
-          {voice ? <ClientVoice entry={voice} /> : null}
-          {amendsId ? null : <DraftForm draft={draft} />}
-          {notable.length ? <CaseNotes draft={draft} notable={notable} /> : null}
-        </Column>
-        <Column gap={14} style={hasTwoColumns && { width: SIDE_WIDTH }}>
-          {hasTwoColumns ? quote : null}
-          <DraftDetails draft={draft} />
-        </Column>
-      </View>
-      {finalising.isAsking ? (
-        <FinalDialog
-          draft={draft}
-          fileName={fileName}
-          notable={notable}
-          busy={finalising.isBusy}
-          onConfirm={finalising.confirm}
-          onClose={finalising.cancel}
-        />
-      ) : null}
-    </Screen>
+    <FormikProvider value={form}>
+      {isAsking && !isFinal ? <FinalDialog draft={draft} fileName={fileName} busy={isBusy} onConfirm={confirm} onClose={close} /> : null}
+      <EditorScreen start={start} fileName={fileName} draft={draft} isDone={isDone} isAsking={isAsking} onFinalise={form.submitForm} />
+    </FormikProvider>
   );
 };
 

@@ -1,21 +1,15 @@
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import { notices } from './notices';
+import { withValues } from './withValues';
 
-const notices = {
-  merged: 'This draft was also changed on another device. Both texts are kept here: please read them over.',
-  continued: 'This entry was made final without your latest words. Your text goes on here as a new draft.',
-};
+// A field's problem is among the form's errors, and being offline or signed out shows elsewhere.
+const failureOf = ({ error }) => (error && !error.fields && error.code !== 'offline' && error.status !== 401 ? error.message : null);
 
-// The text's own error is under the text, and being offline has its own banner.
-const messageOf = (error) => {
-  if (!error || error.code === 'offline' || error.status === 401) return null;
-  const { text, ...others } = error.fields ?? { all: error.message };
-  return Object.values(others).join(' ');
-};
-
-const DraftNotices = ({ draft }) => {
+// The text's own error is under the text.
+const DraftNotices = ({ draft, errors: { text, ...otherErrors } }) => {
   const notice = draft.state.useValue((state) => state.notice);
-  const problem = draft.state.useValue(({ error }) => messageOf(error));
+  const problem = draft.state.useValue(failureOf) ?? Object.values(otherErrors).join(' ');
   const dismiss = <Button small kind="text" label="OK" onPress={draft.dismissNotice} style={{ flexShrink: 0 }} />;
   return (
     <>
@@ -25,4 +19,4 @@ const DraftNotices = ({ draft }) => {
   );
 };
 
-export default DraftNotices;
+export default withValues([], DraftNotices);

@@ -1,6 +1,6 @@
 import { mdiMicrophoneOutline } from '@mdi/js';
-import { useState } from 'react';
-import { isAnswered } from '../../../../../common/clientVoice.js';
+import { useFormikContext } from 'formik';
+import { memo } from 'react';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
@@ -20,15 +20,14 @@ const confirmVoiding = () =>
     danger: true,
   });
 
-const DraftText = ({ draft, placeholder, disabled, style }) => {
+const TextBox = memo(({ draft, placeholder, disabled, style, problem, edition, ...typing }) => {
   const isWide = useIsWide();
-  const { edition, ...typing } = useTyping(draft);
-  const problem = draft.state.useValue(({ error }) => error?.fields?.text);
-  const [mayVoidAnswer, setMayVoidAnswer] = useState(false);
-  const isHeld = draft.state.useValue(({ stored }) => Boolean(stored && isAnswered(stored))) && !mayVoidAnswer;
-  const release = (
-    <Button small kind="text" label="Change" onPress={async () => setMayVoidAnswer(await confirmVoiding())} style={{ flexShrink: 0 }} />
-  );
+  const isHeld = draft.state.useValue(draft.isHeld);
+  const waive = async () => {
+    const { stored } = draft.state.get();
+    if (await confirmVoiding()) draft.waiveAnswerOf(stored);
+  };
+  const release = <Button small kind="text" label="Change" onPress={waive} style={{ flexShrink: 0 }} />;
 
   return (
     <Column gap={6} style={style}>
@@ -54,6 +53,8 @@ const DraftText = ({ draft, placeholder, disabled, style }) => {
       </Row>
     </Column>
   );
-};
+});
+
+const DraftText = (props) => <TextBox {...props} {...useTyping(props.draft)} problem={useFormikContext().errors.text} />;
 
 export default DraftText;

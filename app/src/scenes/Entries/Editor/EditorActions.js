@@ -1,5 +1,6 @@
 import { mdiAccountMultiple, mdiTrashCanOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { hasClientVoice } from '../../../../../common/clientVoice.js';
 import { entryEntity } from '../../../../../common/entities/entries.js';
 import { can, canRemove } from '../../../../../common/rights.js';
 import Button from '../../../components/Button';
@@ -20,8 +21,10 @@ const EditorActions = ({ draft, isDone }) => {
     navigation.navigate('TogetherPreview', { entryId: id });
   };
   const remove = async () => {
-    if (!(await confirm({ title: 'Delete this draft?', message: 'What it says is lost for good.', action: 'Delete', danger: true }))) return;
-    await draft.discard();
+    const message = hasClientVoice(draft.state.get().stored)
+      ? "The client's words and answer are lost with it, for good. Deleting an answered draft is logged."
+      : 'What it says is lost for good.';
+    if (!(await confirm({ title: 'Delete this draft?', message, action: 'Delete', danger: true })) || !(await draft.discard())) return;
     isDone.current = true;
     navigation.goBack();
   };

@@ -8,10 +8,12 @@ import OfflineBanner from '../../../components/OfflineBanner';
 import Text from '../../../components/Text';
 import { formatInstant } from '../../../utils/time';
 import { joinParts, typeLabelOf } from '../describeEntry';
+import { useNotableCases } from './useNotableCases';
 
 /** Shows whose file an entry goes into, before it cannot be taken back. */
-const FinalDialog = ({ draft, fileName, notable, busy, onConfirm, onClose }) => {
-  const { values } = draft.state.get();
+const FinalDialog = ({ draft, fileName, busy, onConfirm, onClose }) => {
+  const values = draft.read();
+  const notable = useNotableCases(draft);
   const hasNote = ({ id }) => values.caseNotes.some(({ caseId, text }) => caseId === id && !isBlank(text));
   const kind = draft.place.amendsId ? 'Amendment' : joinParts(typeLabelOf(values), values.occurredAt && formatInstant(values.occurredAt));
   const actions = (

@@ -1,8 +1,11 @@
+import { useFormikContext } from 'formik';
 import { useIsOffline } from '../../../services/connection';
 import { formatTime } from '../../../utils/time';
 
 /** Whether the text is on the server, in a few words. */
 const SaveStatus = ({ draft }) => {
+  // Drawn again with every change to the form.
+  useFormikContext();
   const isOffline = useIsOffline();
   return draft.state.useValue(({ isSaving, stored, savedAt, error }) => {
     if (isSaving) return 'Saving…';

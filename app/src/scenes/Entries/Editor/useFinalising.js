@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { finalProblems } from '../../../../../common/entryRules.js';
 import { showInFeed } from '../../../queries/entries';
 import { useAction } from '../../../queries/useAction';
 import { offlineState } from '../../../services/connection';
@@ -30,21 +29,16 @@ const showSaved = (navigation, entry) => {
 };
 
 /** The steps from "Save as final" to the saved entry. Failures show in the editor, which keeps the text. */
-export const useFinalising = (draft, isDone) => {
+export const useFinalising = ({ draft, isDone, isAsking, ask, close }) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [isAsking, setIsAsking] = useState(false);
+  useEffect(() => {
+    if (isAsking) Keyboard.dismiss();
+  }, [isAsking]);
 
-  const ask = () => {
-    const { stored, values } = draft.state.get();
-    const problems = finalProblems({ ...stored, ...values }, Date.now());
-    if (problems) return draft.refuse(problems);
-    Keyboard.dismiss();
-    return setIsAsking(true);
-  };
   const [confirm, isBusy] = useAction(async () => {
     await draft.finalise().catch(() => {});
-    setIsAsking(false);
+    close();
   });
   useSaveShortcut(() => !offlineState.get() && (isAsking ? confirm() : ask()), useSignInStatus() === 'active' && isFocused);
 
@@ -56,5 +50,5 @@ export const useFinalising = (draft, isDone) => {
     showSaved(navigation, final);
   }, [final, isFocused, isDone, navigation]);
 
-  return { ask, isAsking: isAsking && !final, isBusy, confirm, cancel: () => setIsAsking(false) };
+  return { confirm, isBusy, isFinal: Boolean(final) };
 };

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { entries } from '../../../queries/entries';
-import { openDraft } from '../../../queries/openDraft';
 import { useAutosave } from '../../../queries/useAutosave';
 import { offlineState } from '../../../services/connection';
 import { confirm, toast } from '../../../services/dialogs';
+import { notices } from './notices';
 
 const confirmLoss = (error) =>
   confirm({
@@ -19,7 +19,10 @@ const confirmLoss = (error) =>
 const settle = async (draft) => {
   if (offlineState.get()) return !draft.isUnsaved() || draft.isEmpty() || confirmLoss();
   try {
+    draft.dismissNotice();
     await draft.save();
+    const { notice } = draft.state.get();
+    if (notice) toast(notices[notice]);
     if (draft.isEmpty()) await draft.discard();
     return true;
   } catch (error) {
@@ -27,10 +30,9 @@ const settle = async (draft) => {
   }
 };
 
-/** A draft that is saved by itself and on leaving, and that follows what other devices do with it. `isDone` lifts the guard. */
-export const useKeptDraft = (start) => {
+/** Saves the draft by itself and on leaving, and follows what other devices do with it. Gives `isDone`, a ref that lifts the guard. */
+export const useKeptDraft = (draft) => {
   const navigation = useNavigation();
-  const [draft] = useState(() => openDraft(start));
   const isDone = useRef(false);
   const isLeaving = useRef(false);
   useAutosave(draft);
@@ -62,5 +64,5 @@ export const useKeptDraft = (start) => {
     navigation.goBack();
   }, [draft, error, navigation]);
 
-  return { draft, isDone };
+  return isDone;
 };

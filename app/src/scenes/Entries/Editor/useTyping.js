@@ -1,25 +1,27 @@
-import { useRef } from 'react';
+import { useFormikContext } from 'formik';
+import { useMemo, useRef } from 'react';
 
 /**
- * Lets the input hold the draft's text itself, since handing a long text back on every key makes a browser lay all of it out again.
- * `edition` counts the texts that came from another device: the input is made anew for each.
+ * Lets the input hold the form's text itself, since handing a long text back on every key makes a browser lay all of it out again,
+ * and ends dictation on iOS. `edition` counts the texts that came from another device: the input is made anew for each.
  */
 export const useTyping = (draft) => {
-  const { text } = draft.state.get().values;
+  useFormikContext();
+  // Not the context's value, which can be a key behind.
+  const { text } = draft.read();
   const input = useRef({ edition: 0, first: text, typed: text, isFocused: true }).current;
-  const edition = draft.state.useValue(({ values }) => {
-    if (values.text !== input.typed) Object.assign(input, { edition: input.edition + 1, first: values.text, typed: values.text });
-    return input.edition;
-  });
-  return {
-    edition,
-    defaultValue: input.first,
-    autoFocus: input.isFocused,
-    onFocus: () => (input.isFocused = true),
-    onBlur: () => (input.isFocused = false),
-    onChange: (typed) => {
-      input.typed = typed;
-      draft.change({ text: typed });
-    },
-  };
+  if (text !== input.typed) Object.assign(input, { edition: input.edition + 1, first: text, typed: text });
+
+  const handlers = useMemo(
+    () => ({
+      onFocus: () => (input.isFocused = true),
+      onBlur: () => (input.isFocused = false),
+      onChange: (typed) => {
+        input.typed = typed;
+        draft.change({ text: typed });
+      },
+    }),
+    [draft, input]
+  );
+  return { edition: input.edition, defaultValue: input.first, autoFocus: input.isFocused, ...handlers };
 };

@@ -12,7 +12,7 @@ import { useTextScale } from '../textScale';
 const OTHER_DAY = 'other';
 
 const AgreementFields = ({ agreement: { text, responsible, responsibleName, dueDate, goalId }, visit: { entry, goals }, onChange, autoFocus }) => {
-  const scale = useTextScale();
+  const scale = useTextScale(1.5);
   const [picksDay, setPicksDay] = useState(false);
   const [picksGoal, setPicksGoal] = useState(false);
 

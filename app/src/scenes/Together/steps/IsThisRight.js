@@ -64,7 +64,7 @@ const IsThisRight = ({ ref, scrollRef, visit, values, change, mayWrite, names })
       ) : null}
 
       {mayWrite('signature') ? (
-        <Column>
+        <Column style={{ alignItems: 'center' }}>
           <SignaturePad label="Sign here, if you like" scale={scale} value={values.signature} onChange={(signature) => change({ signature })} />
           {padNote ? <BigText size={16} role="alert" children={padNote} /> : null}
         </Column>

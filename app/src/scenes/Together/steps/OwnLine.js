@@ -15,9 +15,10 @@ const dayOf = ({ at }) => (at ? formatShortDate(dateOf(at)) : 'Today');
 /** The client's own ratings of a goal, up to today's `value`. They stand evenly apart, so that each number can be read. */
 const OwnLine = ({ earlier, value }) => {
   const [width, setWidth] = useState(0);
-  const radius = 15 * useTextScale();
+  // Larger still, a phone would have room for only two numbers.
+  const radius = 15 * useTextScale(width > 500 ? 2 : 1.3);
   const height = 110 + 3 * radius;
-  const shown = [...earlier, { value }].slice(-Math.max(2, Math.floor(width / (radius * 3))));
+  const shown = [...earlier, { value }].slice(-Math.max(2, Math.floor(width / (radius * 2.3))));
   const line = layOutTrend({ points: shown.map((point, at) => ({ ...point, at })), width, height, inset: radius + 2 });
 
   return (
