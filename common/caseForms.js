@@ -1,14 +1,10 @@
 import * as z from 'zod';
+import { defineForm } from './defineForm.js';
 import * as field from './fields.js';
 import { limits } from './limits.js';
 import * as schemas from './schemas.js';
 
 export const MOST_ASSIGNMENTS = limits.listItems;
-
-const defineForm = (fields) => {
-  const inputs = Object.entries(fields).map(([key, { schema, required }]) => [key, required ? schema : schema.nullish()]);
-  return { fields, schema: z.strictObject(Object.fromEntries(inputs)) };
-};
 
 export const assignmentForm = defineForm({
   until: field.date('Last day'),

@@ -90,6 +90,13 @@ describe('roles', () => {
   });
 });
 
+test("the organisation's settings reach everyone, and an unknown country is refused", async () => {
+  const worker = await org.addWorker();
+  expect(Object.keys((await change('/organisation', { country: 'UK' })).error.fields)).toEqual(['country']);
+  await change('/organisation', { country: 'gb', idleMinutes: 5 });
+  expect((await worker.get('/me')).organisation).toMatchObject({ country: 'GB', idleMinutes: 5 });
+});
+
 describe('the log', () => {
   test('says who signed in, and who opened, changed and exported which case', async () => {
     const worker = await org.addWorker();

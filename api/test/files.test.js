@@ -176,10 +176,11 @@ describe('images', () => {
 });
 
 describe('deleting', () => {
-  test('is for the uploader and the administration, and takes the bytes too', async () => {
+  test('is for the uploader and an administrator who has joined the case, and takes the bytes too', async () => {
     const [first, second] = [await upload(), await upload()];
     expect((await ben.send('DELETE', `/files/${first.id}`)).status).toBe(403);
     await anna.delete(`/files/${first.id}`);
+    expect((await org.admin.send('DELETE', `/files/${second.id}`)).status).toBe(404);
     await org.admin.put(`/cases/${caseId}/members/${org.admin.id}`);
     await org.admin.delete(`/files/${second.id}`);
     expect(await listedNames()).toEqual([]);

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '../../common/dates.js';
 import { flushEvents, listenAs } from './support/live.js';
 import { useOrganisation } from './support/organisation.js';
+import { uploadForm } from './support/upload.js';
 
 const org = useOrganisation();
 let anna, ben, mila, north, categoryId;
@@ -17,12 +18,7 @@ const plan = (person, fields) =>
     participantUserIds: [person.id],
     ...fields,
   });
-const upload = (person, caseId) => {
-  const form = new FormData();
-  form.set('caseId', caseId);
-  form.set('file', new Blob(['plan']), 'plan.txt');
-  return person.post('/files', form);
-};
+const upload = (person, caseId) => person.post('/files', uploadForm({ caseId }));
 
 beforeAll(async () => {
   categoryId = (await org.admin.post('/time-categories', { name: 'Visits' })).id;
@@ -113,6 +109,13 @@ describe('the handover book', () => {
     const second = await substitute.send('GET', `/handover?limit=3&cursor=${first.next}`);
     expect([...first.data, ...second.data].map(({ id }) => id)).toEqual(written);
     expect(second.next).toBeNull();
+  });
+
+  test('a document names its case, unless that name is hidden', async () => {
+    const noName = await org.addWorker({ rights: { 'case.clientName': 'none' } });
+    await upload(anna, (await org.addCase([anna, noName])).id);
+    expect((await anna.get('/handover'))[0].record.clientName).toBe('Mila Brandt');
+    expect(Object.keys((await noName.get('/handover'))[0].record)).not.toContain('clientName');
   });
 
   test('rights hold in the book', async () => {

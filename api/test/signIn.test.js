@@ -30,13 +30,15 @@ describe('set-up', () => {
     expect(await setUp({ setupCode: 'a guess' })).toMatchObject({ status: 403, error: { code: 'wrong_setup_code' } });
     const { error } = await setUp({ timeZone: 'Mars/Olympus', password: 'short' });
     expect(Object.keys(error.fields).sort()).toEqual(['password', 'timeZone']);
+    expect(Object.keys((await setUp({ country: 'UK' })).error.fields)).toEqual(['country']);
     expect(await server.sql('SELECT id FROM users')).toEqual([]);
     expect(await apiClient(server.url).get('/setup')).toEqual({ needed: true });
   });
 
-  test('makes the three roles and an administrator, once', async () => {
+  test('makes the three roles, some time categories and an administrator, once', async () => {
     org = await setUpOrganisation(server);
     expect(Object.keys(org.roles)).toEqual(['Administrator', 'Caseworker', 'Read-only']);
+    expect((await org.admin.get('/time-categories')).map(({ name }) => name)).toEqual(['Direct contact', 'Team and documentation', 'Travel']);
     expect(new Set(Object.values((await org.admin.get('/me')).rights))).toEqual(new Set(['write']));
     expect(await setUp()).toMatchObject({ status: 409, error: { code: 'already_set_up' } });
   });

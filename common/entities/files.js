@@ -6,6 +6,8 @@ export const fileEntity = defineEntity('file', {
   fields: {
     caseId: field.link('Case'),
     groupId: field.link('Group'),
+    clientName: field.derived('Case', { follows: 'case.clientName' }),
+    groupName: field.derived('Group', { link: true }),
     // Uploaded for an entry that is still being written, and until then its uploader's alone.
     forDraft: field.boolean('For a draft', { link: true, fixed: true }),
     entryId: field.link('Entry that it was uploaded for', { server: true }),

@@ -20,6 +20,8 @@ export const files = createStore({
     ),
   columns: () => sql`
     files."removedAt" IS NOT NULL AS removed,
+    (SELECT "clientName" FROM cases named WHERE named.id = files."caseId") AS "clientName",
+    (SELECT name FROM groups named WHERE named.id = files."groupId") AS "groupName",
     ${userName(sql`files."uploadedBy"`)} AS "uploadedByName",
     ${userName(sql`files."removedBy"`)} AS "removedByName"`,
   event: 'file.changed',

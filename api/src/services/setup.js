@@ -6,11 +6,16 @@ import { inTransaction } from '../db/transaction.js';
 import { conflict, forbidden } from '../errors.js';
 import { Organisation } from '../models/organisation.js';
 import { Role } from '../models/role.js';
+import { TimeCategory } from '../models/timeCategory.js';
 import { User } from '../models/user.js';
 import { writeLog } from './log.js';
+import { requireKnownCountry } from './organisation.js';
 import { hashPassword, throttled } from './passwords.js';
 import { secretNamed } from './secrets.js';
 import { startSignIn } from './signIns.js';
+
+// Every appointment and time record needs a category, so a new team starts with some.
+const FIRST_CATEGORIES = ['Direct contact', 'Team and documentation', 'Travel'];
 
 const everyEntityAt = (level) => Object.fromEntries(Object.keys(entitiesWithRights).map((name) => [`${name}.*`, level]));
 
@@ -26,6 +31,7 @@ const refuseIfSetUp = async () => {
 
 export const setUp = async (form, address) => {
   await refuseIfSetUp();
+  requireKnownCountry(form);
   const isRight = await throttled({ subject: 'setup', address }, async () => timingSafeEqual(digest(form.setupCode), digest(await setupCode())));
   if (!isRight) throw forbidden('The set-up code is wrong. Use the link that the server printed when it started.', 'wrong_setup_code');
   const passwordHash = await hashPassword(form.password);
@@ -39,6 +45,7 @@ export const setUp = async (form, address) => {
       { name: 'Caseworker', rights: everyEntityAt('write') },
       { name: 'Read-only', rights: everyEntityAt('read') },
     ]);
+    await TimeCategory.bulkCreate(FIRST_CATEGORIES.map((name) => ({ name })));
     const user = await User.create({ name: form.name, email: form.email, passwordHash, roleIds: [administrator.id] });
     await writeLog(user, 'signed in');
     return startSignIn(user.id);

@@ -6,7 +6,7 @@ const events = ['handover.read', 'handover.added', 'entry.changed', 'file.change
 
 export const useBook = (book) => usePages('/handover', { ...book, limit: 20 }, { events });
 
-export const useUnreadCount = () => useData('/handover/unread', undefined, { events }).data?.count ?? 0;
+export const useUnreadCount = (book) => useData('/handover/unread', book, { events }).data?.count ?? 0;
 
 const marking = (path, body) => api.put(path, body).then(() => refresh({ event: 'handover.read' }));
 

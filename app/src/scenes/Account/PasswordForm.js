@@ -1,10 +1,10 @@
 import { passwordForm } from '../../../../common/accountForms.js';
-import { limits } from '../../../../common/limits.js';
 import Field from '../../components/forms/Field';
 import Form from '../../components/forms/Form';
 import FormProblem from '../../components/forms/FormProblem';
 import SubmitButton from '../../components/forms/SubmitButton';
 import { changePassword } from '../../queries/account';
+import NewPasswordField from './NewPasswordField';
 
 const PasswordForm = ({ onChanged }) => (
   <Form
@@ -14,7 +14,7 @@ const PasswordForm = ({ onChanged }) => (
   >
     <>
       <Field name="currentPassword" autoComplete="current-password" autoFocus />
-      <Field name="newPassword" submits hint={`At least ${limits.shortestPassword} characters. A few words make a good one.`} />
+      <NewPasswordField name="newPassword" />
       <FormProblem />
       <SubmitButton label="Change password" />
     </>

@@ -1,13 +1,14 @@
 import { setupForm } from '../../../../common/accountForms.js';
-import { limits } from '../../../../common/limits.js';
 import Field from '../../components/forms/Field';
 import Form from '../../components/forms/Form';
 import FormProblem from '../../components/forms/FormProblem';
 import SubmitButton from '../../components/forms/SubmitButton';
 import { setUp } from '../../queries/account';
 import { setupCodeFromLink } from '../../services/shell';
-import PlaceFields, { devicePlace } from '../Admin/PlaceFields';
+import PlaceFields from '../Admin/PlaceFields';
+import { devicePlace } from '../Admin/places';
 import Gate from './Gate';
+import NewPasswordField from './NewPasswordField';
 
 const Setup = () => {
   const setupCode = setupCodeFromLink();
@@ -19,7 +20,7 @@ const Setup = () => {
         <PlaceFields />
         <Field name="name" />
         <Field name="email" autoComplete="username" />
-        <Field name="password" submits hint={`At least ${limits.shortestPassword} characters. A few words make a good one.`} />
+        <NewPasswordField name="password" />
         <FormProblem />
         <SubmitButton label="Create the organisation" />
       </Gate>

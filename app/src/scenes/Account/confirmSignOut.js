@@ -5,7 +5,7 @@ import { hasUnsaved, saveUnsaved } from '../../services/unsaved';
 
 /** Signs out. What can be saved is saved first, and nothing else is discarded unasked. */
 export const confirmSignOut = async () => {
-  if (signInState.get().status === 'active') await saveUnsaved();
+  if (signInState.get().token) await saveUnsaved();
   const mayLeave =
     !hasUnsaved() ||
     (await confirm({

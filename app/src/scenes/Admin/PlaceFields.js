@@ -1,20 +1,26 @@
+import { useState } from 'react';
 import Field from '../../components/forms/Field';
 import Picker from '../../components/inputs/Picker';
+import { countryOptions, zoneOptions } from './places';
 
-export const devicePlace = () => {
-  const { timeZone, locale } = new Intl.DateTimeFormat().resolvedOptions();
-  return { timeZone, country: locale.match(/-([A-Z]{2})\b/)?.[1] ?? '' };
+// A zone can have names, such as UTC, that the list leaves out.
+const ZonePicker = (props) => <Picker {...props} text={props.value?.replaceAll('_', ' ')} />;
+
+/** The time zone and the country: chosen where the device can list them, and otherwise typed. */
+const PlaceFields = () => {
+  const [zones] = useState(zoneOptions);
+  const [countries] = useState(countryOptions);
+  const countryHint = "Phone numbers are read as this country's.";
+  return (
+    <>
+      <Field name="timeZone" {...(zones && { control: ZonePicker, options: zones })} hint="Periods and documents go by this zone." />
+      {countries ? (
+        <Field name="country" control={Picker} options={countries} hint={countryHint} />
+      ) : (
+        <Field name="country" autoCapitalize="characters" hint={`Two letters, such as DE or GB. ${countryHint}`} />
+      )}
+    </>
+  );
 };
-
-// Browsers can list the zones. On a phone, which cannot, the name is typed.
-const zones = Intl.supportedValuesOf?.('timeZone').map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
-const ZonePicker = (props) => <Picker {...props} options={zones} text={props.value} />;
-
-const PlaceFields = () => (
-  <>
-    <Field name="timeZone" control={zones && ZonePicker} hint="Periods and documents go by this zone." />
-    <Field name="country" autoCapitalize="characters" hint="Two letters, such as DE or GB. Phone numbers are read as this country's." />
-  </>
-);
 
 export default PlaceFields;

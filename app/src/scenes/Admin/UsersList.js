@@ -9,13 +9,17 @@ import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
+import { roles } from '../../queries/roles';
 import { users } from '../../queries/users';
 import { useRights } from '../../services/signInState';
 import { READABLE_WIDTH } from '../../utils/theme';
+import { inLine } from '../Cases/describeCase';
 
 const UsersList = ({ navigation }) => {
   const [search, setSearch] = useState('');
   const query = users.useAll();
+  const allRoles = roles.useAll().data;
+  const rolesOf = ({ roleIds = [] }) => allRoles && (allRoles.flatMap(({ id, name }) => (roleIds.includes(id) ? name : [])).join(', ') || 'No role');
   const mayAdd = can(useRights(), 'admin.users', 'write');
 
   return (
@@ -27,7 +31,7 @@ const UsersList = ({ navigation }) => {
     >
       <PagedList
         query={query}
-        rows={query.data?.filter(({ name, email }) => matchesWords(`${name} ${email ?? ''}`, search))}
+        rows={query.data?.filter((user) => matchesWords(inLine(user.name, user.email, rolesOf(user)), search))}
         empty={<Empty message="No user matches." />}
         renderRow={(user) => (
           <Card rows>
@@ -35,7 +39,7 @@ const UsersList = ({ navigation }) => {
               bold
               left={<Avatar name={user.name} />}
               title={user.name}
-              subtitle={user.email}
+              subtitle={inLine(user.email, rolesOf(user))}
               right={user.active ? null : <Tag tone="grey" label="Deactivated" />}
               onPress={() => navigation.navigate('UserForm', { userId: user.id })}
             />

@@ -7,7 +7,7 @@ import Screen from '../../components/Screen';
 import { files } from '../../queries/files';
 import { formatInstant } from '../../utils/time';
 import DeleteFileButton from './DeleteFileButton';
-import { describeRemoval, iconOf, isPicture, nameOf } from './describeFile';
+import { describeRemoval, iconOf, isPicture, nameOf, placeOf } from './describeFile';
 import FileActions from './FileActions';
 import Picture from './Picture';
 
@@ -31,7 +31,7 @@ const FileDetail = ({ navigation, route }) => {
   );
 
   return (
-    <Screen title={nameOf(query.data ?? {})}>
+    <Screen overline={placeOf(query.data ?? {})} title={nameOf(query.data ?? {})}>
       <Loaded query={query}>{(file) => (file.removed ? <Empty icon={iconOf(file)} message={describeRemoval(file)} /> : showFile(file))}</Loaded>
     </Screen>
   );

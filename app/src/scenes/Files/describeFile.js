@@ -4,6 +4,8 @@ import { dateOf, formatDay } from '../../utils/time';
 
 export const nameOf = (file) => file.name ?? 'File';
 
+export const placeOf = ({ clientName, groupName }) => clientName ?? groupName;
+
 export const isPicture = ({ mime }) => pictureKinds.includes(mime);
 
 export const iconOf = ({ mime = '', removed }) => {

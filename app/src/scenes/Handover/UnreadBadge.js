@@ -1,9 +1,6 @@
-import Tag from '../../components/Tag';
 import { useUnreadCount } from '../../queries/handover';
+import CountTag from './CountTag';
 
-const UnreadBadge = () => {
-  const count = useUnreadCount();
-  return count ? <Tag tone="red" label={count > 99 ? '99+' : String(count)} /> : null;
-};
+const UnreadBadge = () => <CountTag count={useUnreadCount()} />;
 
 export default UnreadBadge;

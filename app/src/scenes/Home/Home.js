@@ -4,10 +4,12 @@ import Column from '../../components/Column';
 import SearchInput from '../../components/inputs/SearchInput';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import { useMe } from '../../services/signInState';
-import { READABLE_WIDTH } from '../../utils/theme';
+import { READABLE_WIDTH, useIsWide } from '../../utils/theme';
 import { formatLongDate, today } from '../../utils/time';
 import { useDebounced } from '../../utils/useDebounced';
+import OtherTabs from '../Account/OtherTabs';
 import AppointmentsOnHome from '../Calendar/AppointmentsOnHome';
 import CaseResults from '../Cases/CaseResults';
 import CasesOnHome from '../Cases/CasesOnHome';
@@ -15,6 +17,7 @@ import PeopleResults from '../Contacts/PeopleResults';
 import EntryResults from '../Entries/EntryResults';
 import GroupsOnHome from '../Entries/GroupsOnHome';
 import GoalsOnHome from '../Goals/GoalsOnHome';
+import FirstSteps from './FirstSteps';
 import Waiting from './Waiting';
 
 const TWO_COLUMNS_FROM = 1100;
@@ -24,6 +27,7 @@ const Home = () => {
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM && !search;
+  const isWide = useIsWide();
   const Columns = hasTwoColumns ? Row : Column;
 
   return (
@@ -42,6 +46,7 @@ const Home = () => {
       ) : (
         <Columns gap={hasTwoColumns ? 32 : 16} style={hasTwoColumns && { alignItems: 'flex-start' }}>
           <Column gap={16} grow={hasTwoColumns}>
+            <FirstSteps />
             <AppointmentsOnHome />
             <Waiting />
             <GoalsOnHome />
@@ -49,6 +54,7 @@ const Home = () => {
           <Column gap={16} grow={hasTwoColumns}>
             <CasesOnHome />
             <GroupsOnHome />
+            {isWide ? null : <Section title="Go to" children={<OtherTabs />} />}
           </Column>
         </Columns>
       )}

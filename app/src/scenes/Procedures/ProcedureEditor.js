@@ -1,24 +1,14 @@
-import { mdiTrashCanOutline } from '@mdi/js';
 import { can } from '../../../../common/rights.js';
-import Button from '../../components/Button';
 import Field from '../../components/forms/Field';
 import FormScreen from '../../components/forms/FormScreen';
 import { procedures } from '../../queries/procedures';
-import { confirm } from '../../services/dialogs';
 import { useRights } from '../../services/signInState';
+import DeleteRecordButton from '../Admin/DeleteRecordButton';
 import FormBuilder, { BUILDER_WIDTH } from './FormBuilder';
 
-const ProcedureEditor = ({ navigation, route }) => {
+const ProcedureEditor = ({ route }) => {
   const procedureId = route.params?.procedureId;
   const mayWrite = can(useRights(), 'admin.settings', 'write');
-
-  const remove = async ({ resetForm }) => {
-    const message = 'Entries that were written on it keep their form and their answers.';
-    if (!(await confirm({ title: 'Delete this procedure?', message, action: 'Delete', danger: true }))) return;
-    resetForm();
-    await procedures.remove(procedureId);
-    navigation.goBack();
-  };
 
   return (
     <FormScreen
@@ -30,24 +20,22 @@ const ProcedureEditor = ({ navigation, route }) => {
       readOnly={!mayWrite}
       maxWidth={BUILDER_WIDTH}
     >
-      {(form) => (
-        <FormBuilder
-          before={
-            <>
-              <Field name="name" autoFocus={!procedureId} />
-              <Field name="description" style={{ minHeight: 72 }} />
-            </>
-          }
-          after={
-            <>
-              <Field name="active" hint="Staff choose it in a technical entry." />
-              {procedureId && mayWrite ? (
-                <Button saves kind="dangerText" icon={mdiTrashCanOutline} label="Delete procedure" onPress={() => remove(form)} />
-              ) : null}
-            </>
-          }
-        />
-      )}
+      <FormBuilder
+        before={
+          <>
+            <Field name="name" autoFocus={!procedureId} />
+            <Field name="description" style={{ minHeight: 72 }} />
+          </>
+        }
+        after={
+          <>
+            <Field name="active" hint="Staff choose it in a technical entry." />
+            {procedureId && mayWrite ? (
+              <DeleteRecordButton records={procedures} message="Entries that were written on it keep their form and their answers." />
+            ) : null}
+          </>
+        }
+      />
     </FormScreen>
   );
 };

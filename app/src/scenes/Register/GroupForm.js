@@ -1,7 +1,5 @@
-import { mdiTrashCanOutline } from '@mdi/js';
 import { useRef } from 'react';
 import { can } from '../../../../common/rights.js';
-import Button from '../../components/Button';
 import Field from '../../components/forms/Field';
 import FormScreen from '../../components/forms/FormScreen';
 import { countDrafts, useWholeRegister } from '../../queries/cases';
@@ -9,6 +7,7 @@ import { groups } from '../../queries/groups';
 import { useColleagueOptions } from '../../queries/users';
 import { confirm } from '../../services/dialogs';
 import { useRights } from '../../services/signInState';
+import DeleteRecordButton from '../Admin/DeleteRecordButton';
 import { mayAdminister } from '../Cases/caseRights';
 import { draftsLeftBehind } from '../Cases/draftsNote';
 import { addedTo, offerAssignments } from '../Cases/offerAssignments';
@@ -41,13 +40,6 @@ const GroupForm = ({ navigation, route }) => {
     if (!seesCases) return undefined;
     return offerAssignments(group, { userIds: addedTo(memberUserIds, group.memberUserIds), caseIds: addedTo(caseIds, group.caseIds) });
   };
-  const remove = async ({ resetForm }) => {
-    const message = 'Its staff stay on their cases. A group that has documentation cannot be deleted.';
-    if (!(await confirm({ title: 'Delete this group?', message, action: 'Delete', danger: true }))) return;
-    resetForm();
-    await groups.remove(groupId);
-    navigation.goBack();
-  };
 
   const fields = (form) => {
     before.current = form.initialValues;
@@ -59,7 +51,7 @@ const GroupForm = ({ navigation, route }) => {
           <Field name="caseIds" control={RegisterPicker} multiple known={known} disabled={!can(rights, 'case.groupIds', 'write')} />
         ) : null}
         {groupId && mayAdminister(rights) ? (
-          <Button saves kind="dangerText" icon={mdiTrashCanOutline} label="Delete group" onPress={() => remove(form)} />
+          <DeleteRecordButton records={groups} message="Its staff stay on their cases. A group that has documentation cannot be deleted." />
         ) : null}
       </>
     );
