@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import * as schemas from './schemas.js';
 
-export const MOST_LEFT_OUT_ENTRIES = 20_000;
+const MOST_LEFT_OUT_ENTRIES = 20_000;
 
 export const audiences = { staff: 'For staff', client: "Client's copy" };
 

@@ -1,6 +1,6 @@
 import { daysBetween } from './dates.js';
 
-export const UNRATED_AFTER_DAYS = 30;
+const UNRATED_AFTER_DAYS = 30;
 export const REVIEW_NOTICE_DAYS = 14;
 export const perspectives = ['staff', 'client'];
 

@@ -36,6 +36,7 @@ beforeAll(async () => {
   const visit = await write(caseId, 'Visit in March.', {
     occurredAt: at('2026-03-31T23:30+02:00'),
     attachmentIds: await attach(caseId, 'report.pdf'),
+    participants: ['Ida Neighbour', 'Tom Weber'],
   });
   await write(undefined, 'It was a Tuesday.', { amendsId: visit.id });
   await write(undefined, 'Private correction.', { amendsId: visit.id, notForClient: true, attachmentIds: await attach(caseId, 'memo.pdf') });
@@ -60,7 +61,7 @@ beforeAll(async () => {
 });
 
 const forEveryone = ['1 Mar 2011', 'Lindenweg 4', 'Canal School', 'Sabine Brandt', 'Five days a week', 'Visit in March.', 'It was a Tuesday.'];
-const alsoForEveryone = ['Intake Mood 0 of 10', 'report.pdf', 'consent.pdf'];
+const alsoForEveryone = ['Tom Weber', 'Intake Mood 0 of 10', 'report.pdf', 'consent.pdf'];
 const forStaff = ['Prefers texts.', 'Dog bites', 'Often late', 'Ida Neighbour', 'The father was seen.', 'court-order.pdf', 'Shaken by the news'];
 const alsoForStaff = ['Private correction.', 'memo.pdf', 'It was his brother.', 'Relieved', "Not for the client's copy"];
 const forNobody = ['About another child.', 'Wrong client.', 'other-child.pdf', 'Only a draft.', 'unfinished.pdf'];
@@ -95,7 +96,7 @@ test('the worker can leave out more', async () => {
   expect(foundIn(withoutVisit, ['Visit in March.', 'It was a Tuesday.', 'report.pdf', 'Talk in April.'])).toEqual(['Talk in April.']);
   const leaveOutParts = ['reachability', 'customFields', 'contacts', 'goals', 'files'];
   const bare = await exported(file.caseId, { body: { audience: 'client', leaveOutParts } });
-  expect(foundIn(bare, everything)).toEqual(['1 Mar 2011', 'Visit in March.', 'It was a Tuesday.', 'Intake Mood 0 of 10']);
+  expect(foundIn(bare, everything)).toEqual(['1 Mar 2011', 'Visit in March.', 'It was a Tuesday.', 'Tom Weber', 'Intake Mood 0 of 10']);
 });
 
 test("a period includes its last day, in the organisation's zone", async () => {

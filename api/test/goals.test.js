@@ -249,3 +249,8 @@ describe('actions', () => {
     expect(await holderOf(action)).toBe(absent.id);
   });
 });
+
+test('goals that are added at once each get a place of their own', async () => {
+  const added = await Promise.all([1, 2, 3, 4].map(() => addGoal(anna, caseId)));
+  expect(valuesOf(added, 'position').sort()).toEqual([2, 3, 4, 5]);
+});

@@ -1,6 +1,7 @@
 import { addGoal } from './support/goals.js';
 import { useOrganisation } from './support/organisation.js';
 import { readPdf } from './support/pdf.js';
+import { writeTogether } from './support/together.js';
 
 const org = useOrganisation();
 let anna;
@@ -117,6 +118,23 @@ test("it never holds an entry that is not for the client's copy, whenever that w
   const text = await textOf(review);
   expect(text).not.toContain('Marked afterwards');
   expect(text).toContain('Withheld: 1 entry');
+});
+
+test('what came with an entry that is entered in error is withheld with it, and leaves the open agreements', async () => {
+  const visit = await writeTogether(org, anna, caseId, { clientRatings: [{ goalId: goal.id, value: 7 }], agreements: [{ text: 'See the doctor' }] });
+  const review = await file();
+  const fromTheVisit = /7 on 2 Jan 2031|See the doctor/g;
+  expect(new Set((await textOf(review)).match(fromTheVisit)).size).toBe(2);
+
+  await anna.post('/entries', { amendsId: visit.id, type: 'daily', text: 'Wrong client.', state: 'final', enteredInError: true });
+  expect(await textOf(review)).not.toMatch(fromTheVisit);
+  expect(await anna.get(`/actions?caseId=${caseId}`)).toEqual([]);
+});
+
+test('a confidential contact is not named as present', async () => {
+  await org.admin.post('/contacts', { caseId, name: 'Ida Müller', role: 'Neighbour', confidential: true });
+  const entry = await write('A talk.', { participants: ['Mueller, Ida', 'Tom Weber'] });
+  expect(await textOf(await file({ entryIds: [entry.id] }))).toMatch(/A talk\. Present: Tom Weber(?!.*Ida)/);
 });
 
 test('a finished report stays as it was while the case moves on', async () => {

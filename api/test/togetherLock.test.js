@@ -155,5 +155,8 @@ test('a device that slept through part of the conversation goes on; one left for
 
   await org.server.setClock(Date.now() + 24 * HOUR);
   expect((await awake.send('POST', '/auth/renew')).status).toBe(401);
+  expect((await awake.send('POST', '/together/end', { password: 'a guess', stayLocked: true })).error.code).toBe('wrong_password');
+  const stillLocked = apiClient(org.server.url, (await awake.post('/together/end', { password: anna.password, stayLocked: true })).token);
+  expect([(await stillLocked.send('GET', '/together')).status, (await stillLocked.send('GET', '/cases')).status]).toEqual([200, 403]);
   expect((await unlock(awake)).data.user.id).toBe(anna.id);
 });

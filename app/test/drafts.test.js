@@ -1,4 +1,5 @@
 import { firstValuesOf, openDraft } from '../src/queries/openDraft';
+import { openReviewDraft } from '../src/queries/openReviewDraft';
 import { dropEmptyDraft, finaliseAsShown } from '../src/queries/together';
 import { api, failureOf } from '../src/services/api';
 import { beginStay } from '../src/services/session';
@@ -185,5 +186,37 @@ describe('when the client answers on another device', () => {
     expect(await desk.discard()).toBe(false);
     await dropEmptyDraft(id);
     expect(await storedDraft()).toMatchObject({ state: 'draft', clientResponse: 'agreed' });
+  });
+});
+
+describe('a review report on two devices', () => {
+  let report;
+  let values;
+  let draft;
+  const assessments = async () => (await anna.get(`/reviews?caseId=${caseId}`)).map(({ state, assessment }) => `${state}: ${assessment}`).sort();
+
+  beforeEach(async () => {
+    values = report = await anna.post('/reviews', { caseId, assessment: 'Begun.' });
+    draft = openReviewDraft(report, { read: () => values, adopt: (changes) => (values = { ...values, ...changes }) });
+  });
+
+  test('is not finished with words that were not seen', async () => {
+    await anna.patch(`/reviews/${report.id}`, { version: 1, assessment: 'Begun. From there.' });
+    await expect(draft.finish()).rejects.toThrow('also changed on another device');
+    expect(values.assessment).toBe('Begun. From there.');
+    loseAnswerOf('patch');
+    await expect(draft.finish()).rejects.toThrow('Offline');
+    await draft.finish();
+    expect(await assessments()).toEqual(['final: Begun. From there.']);
+  });
+
+  test.each([
+    ['finished', () => anna.patch(`/reviews/${report.id}`, { version: 1, state: 'final' }), ['final: Begun.']],
+    ['deleted', () => anna.delete(`/reviews/${report.id}`), []],
+  ])('keeps what is written here after it was %s there', async (name, end, others) => {
+    await end();
+    values = { ...values, assessment: 'Begun. More.' };
+    await draft.save();
+    expect(await assessments()).toEqual(['draft: Begun. More.', ...others]);
   });
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { changeEntry, handOver, prepareVisit, SIGNATURE } from '../../api/test/support/together.js';
 import { DAY } from '../../common/dates.js';
@@ -138,6 +138,19 @@ test.each([
   await findPage('Is this right?');
   await takeBack();
   expect(await visit.stored()).toMatchObject(stored);
+});
+
+test('a save that fails while unlocking keeps the device locked, until the worker has been warned', async () => {
+  await press('Staff');
+  await visit.anna.delete(`/entries/${visit.entryId}`);
+  await act(async () => screen.getByLabelText('In your own words', { includeHiddenElements: true }).props.onChangeText('Last words.'));
+  await type('Password', visit.anna.password);
+  await press('Unlock');
+  await screen.findByText(/unlocking discards them/);
+  expect(signInState.get().status).toBe('handedOver');
+
+  await press('Unlock');
+  await waitFor(() => expect(signInState.get().status).toBe('active'));
 });
 
 test('words that are unsaved when the token has long run out are saved with the password', async () => {

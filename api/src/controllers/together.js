@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { unlockForm } from '../../../common/accountForms.js';
 import { entryEntity } from '../../../common/entities/entries.js';
 import { startSchema, visitPatchSchema } from '../../../common/together.js';
@@ -14,6 +15,7 @@ import { handOver, takeBack } from '../services/together/lock.js';
 import { offerFor } from '../services/together/offer.js';
 import { changeVisit, readVisit } from '../services/together/visit.js';
 
+const endSchema = unlockForm.schema.extend({ stayLocked: z.boolean().optional() });
 const forClient = { who: 'limited', right: entryEntity };
 
 export default [
@@ -33,8 +35,8 @@ export default [
 
   route.post(
     '/together/end',
-    { who: 'limited, even expired', right: null, body: unlockForm.schema, labels: unlockForm.fields, transaction: false },
-    ({ viewer, body, request }) => takeBack(viewer, body.password, request.ip)
+    { who: 'limited, even expired', right: null, body: endSchema, labels: unlockForm.fields, transaction: false },
+    ({ viewer, body, request }) => takeBack(viewer, body, request.ip)
   ),
 
   route.get('/entries/:id/signature', { right: 'entry.signature' }, async ({ viewer, params, response }) => {

@@ -6,11 +6,12 @@ import { findOpenGoal } from './goals.js';
 
 const nobody = { responsible: null, responsibleUserId: null, responsibleName: null, returnsTo: null };
 
+// The lock keeps the person on the case until the action is stored, so that their leaving finds it.
 const isOnCase = async (today, caseId, userId) =>
   Boolean(
     await sql`
       SELECT 1 FROM case_members JOIN users ON users.id = "userId"
-      WHERE "caseId" = ${caseId} AND "userId" = ${userId} AND active AND ${stillAssigned(today)}`.first()
+      WHERE "caseId" = ${caseId} AND "userId" = ${userId} AND active AND ${stillAssigned(today)} FOR SHARE OF case_members`.first()
   );
 
 /** The three fields that say who is responsible, made to agree. Naming a colleague or a person is enough to choose the kind. */

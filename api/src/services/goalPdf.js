@@ -2,9 +2,9 @@ import { formatDate } from '../../../common/dates.js';
 import { goalEntity, ratingEntity } from '../../../common/entities/goals.js';
 import { describeRater, formatChange, ofPerspective, perspectives, progressOf, responsibleOf } from '../../../common/goalProgress.js';
 import { can } from '../../../common/rights.js';
-import { sql } from '../db/sql.js';
 import { chartBlocks } from './chartPdf.js';
 import { presentGoalFile, readGoalFile } from './goalFile.js';
+import { withoutLeftOut } from './leftOut.js';
 import { box, dayOf, dotted, facts, heading, paragraph, table, together } from './pdf/index.js';
 
 const { fields } = goalEntity;
@@ -75,20 +75,8 @@ export const goalFileBlocks = (viewer, { goals, actions, ratings }, moreAbout) =
   ];
 };
 
-/** Those of the entries that are left out, themselves or with the entry that they amend, whichever period they lie in. */
-const findLeftOut = async (entryIds, { audience, leftOutEntryIds = [] }) => {
-  const rows = await sql`
-    SELECT own.id FROM entries own JOIN entries original ON original.id IN (own.id, own."amendsId")
-    WHERE own.id = ANY(${entryIds}) AND (original.id = ANY(${leftOutEntryIds}) OR (original."notForClient" AND ${audience === 'client'}))`.all();
-  return new Set(rows.map(({ id }) => id));
-};
-
-/** The goals' part of the case's PDF. What came with an entry that is left out is left out with it. */
+/** The goals' part of the case's PDF. */
 export const goalBlocks = async (viewer, caseId, { from, to, ...copy }) => {
-  const { goals, actions, ratings } = presentGoalFile(viewer, await readGoalFile(viewer, caseId, { from, to }));
-  const leftOut = await findLeftOut([...actions, ...ratings].map(({ entryId }) => entryId).filter(Boolean), copy);
-  const isKept = ({ entryId }) => !leftOut.has(entryId);
-  return goalFileBlocks(viewer, { goals, actions: actions.filter(isKept), ratings: ratings.filter(isKept) }, (goal, own) =>
-    ratingBlocks(viewer, own)
-  );
+  const file = await withoutLeftOut(await readGoalFile(viewer, caseId, { from, to }), copy);
+  return goalFileBlocks(viewer, presentGoalFile(viewer, file), (goal, own) => ratingBlocks(viewer, own));
 };

@@ -18,11 +18,12 @@ export const findOpenGoal = async (viewer, goalId) => {
 };
 
 /** A case's goals in their order, as whole rows. A case never has more than one page of them. */
-export const goalRowsOfCase = async (viewer, caseId) =>
+const goalRowsOfCase = async (viewer, caseId) =>
   (await goals.pageOfRows(viewer, { limit: limits.pageRows }, { filters: { caseId }, order: ['position'] })).data;
 
 export const addGoal = async (viewer, values) => {
   await requireCase(viewer, values.caseId, { open: true });
+  await sql`SELECT 1 FROM cases WHERE id = ${values.caseId} FOR NO KEY UPDATE`.run();
   const { count, last } = await sql`SELECT count(*), coalesce(max(position), 0) AS last FROM goals WHERE "caseId" = ${values.caseId}`.first();
   if (count >= limits.pageRows) throw conflict('too_many_goals', `This case has reached the limit of ${limits.pageRows} goals.`);
   const isEnded = values.status && values.status !== 'active';

@@ -41,19 +41,17 @@ export const withdrawRatingsOfEntry = async (viewer, entryId) => {
 };
 
 /** What a chart draws: `{ id, goalId, at, value, perspective }`, oldest first. The caller checks access and rights. */
-export const chartPoints = async (goalIds) => {
+export const chartPointsOfCase = async (caseId) => {
   // One value is read several times faster than thousands of rows.
   const { points } = await sql`
     SELECT coalesce(json_agg(point), '[]') AS points FROM (
       SELECT latest.id, goal.id AS "goalId", at, value, perspective
-      FROM unnest(${goalIds}::uuid[]) AS goal (id), LATERAL (
+      FROM goals goal, LATERAL (
         SELECT id, at, "createdAt", value, perspective FROM ratings WHERE "goalId" = goal.id AND "withdrawnAt" IS NULL
         ORDER BY at DESC, "createdAt" DESC, id DESC LIMIT ${MOST_POINTS_OF_A_GOAL}
       ) latest
-      ORDER BY at, "createdAt", latest.id
+      WHERE goal."caseId" = ${caseId}
+      ORDER BY at, latest."createdAt", latest.id
     ) point`.first();
   return points;
 };
-
-export const chartPointsOfCase = async (caseId) =>
-  chartPoints((await sql`SELECT id FROM goals WHERE "caseId" = ${caseId}`.all()).map(({ id }) => id));

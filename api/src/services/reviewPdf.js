@@ -8,6 +8,7 @@ import { reviews } from '../access/review.js';
 import { readEntriesByIds } from './entryFeed.js';
 import { presentGoalFile } from './goalFile.js';
 import { goalFileBlocks } from './goalPdf.js';
+import { hidingConfidential, withoutLeftOut } from './leftOut.js';
 import { entryBlocks } from './pdf/entry.js';
 import { box, dotted, facts, paragraph, titled, whenOf } from './pdf/index.js';
 import { contentOf } from './reviews.js';
@@ -34,14 +35,15 @@ export const reviewDocument = async (viewer, row) => {
   const review = reviews.present(viewer, row);
   const content = await contentOf(viewer, row);
   const client = redact(viewer.rights, caseEntity, content.client);
-  const file = presentGoalFile(viewer, content);
+  const file = presentGoalFile(viewer, await withoutLeftOut(content, { forClient: true }));
   const mayKnowOf = ({ isUnpicked }) => (isUnpicked ? canRead(viewer.rights, entryEntity, 'writtenTogether') : review.entryIds);
   const { shown, withheldCount } = await readListedEntries(viewer, can(viewer.rights, entryEntity) ? content.entries.filter(mayKnowOf) : []);
+  const hideConfidential = await hidingConfidential(row.caseId);
 
   // An entry is printed once: with the visits, or else under the first of its goals.
   const visits = { title: 'Written together' };
   const homeOf = (entry) => (entry.writtenTogether ? visits : file.goals.find(({ id }) => entry.goalIds.includes(id)));
-  const entriesUnder = (home) => shown.filter((entry) => homeOf(entry) === home).map((entry) => entryBlocks(entry, viewer));
+  const entriesUnder = (home) => shown.filter((entry) => homeOf(entry) === home).map((entry) => entryBlocks(hideConfidential(entry), viewer));
   const pointersFrom = (goal) =>
     shown
       .filter((entry) => entry.goalIds.includes(goal.id) && homeOf(entry) !== goal)

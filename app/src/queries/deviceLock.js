@@ -17,30 +17,28 @@ export const lockDevice = async (purpose) => {
   return true;
 };
 
-const endLock = (password) =>
-  api.post('/together/end', { password }).catch((error) => {
+const endLock = (body) =>
+  api.post('/together/end', body).catch((error) => {
     if (['signed_out', 'not_signed_in'].includes(error.code)) signOut(error.message);
     throw error;
   });
 
 // Only a limited token can save the client's words. If it ran out while they were unsaved, the password buys a new one first.
-const relock = async ({ token }) => {
-  const limited = await api.post('/together', signInState.get().purpose.choice, { token });
-  signInState.set({ ...signInState.get(), token: limited.token });
-};
-
-/** Gives the app back to the worker, at `opening`. `save` stores what is unsaved, and `tidy(token)` runs before their first screen. */
-export const unlockDevice = async (password, { opening, save, tidy }) => {
-  const failure = await save?.().then(
-    () => null,
-    (error) => error
-  );
-  if (failure?.code === 'offline') throw failure;
-  if (failure?.code === 'token_expired') {
-    await relock(await endLock(password));
+const saveWith = (password, save) =>
+  save().catch(async (error) => {
+    if (error.code !== 'token_expired') throw error;
+    const { token } = await endLock({ password, stayLocked: true });
+    signInState.set({ ...signInState.get(), token });
     await save();
-  }
-  const answer = await endLock(password);
+  });
+
+/**
+ * Gives the app back to the worker, at `opening`. `save` stores what is unsaved; if it fails the device stays locked, unless the worker
+ * has been warned and `mayDiscard`. `tidy(token)` runs before their first screen.
+ */
+export const unlockDevice = async (password, { opening, save, mayDiscard, tidy }) => {
+  if (save) await saveWith(password, save).catch((error) => (mayDiscard && error.code !== 'offline') || Promise.reject(error));
+  const answer = await endLock({ password });
   await tidy?.(answer.token);
   beginStay(answer, opening);
 };

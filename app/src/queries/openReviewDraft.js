@@ -1,6 +1,8 @@
 import { pick } from '../../../common/pick.js';
 import { canWrite } from '../../../common/rights.js';
-import { changesFrom } from '../../../common/same.js';
+import { changesFrom, same } from '../../../common/same.js';
+import { api } from '../services/api';
+import { toast } from '../services/dialogs';
 import { signInState } from '../services/signInState';
 import { keepBothTexts } from '../utils/mergeDraft';
 import { newId } from '../utils/newId';
@@ -17,7 +19,7 @@ const editedKeys = ['periodFrom', 'periodTo', 'entryIds', 'nextReviewDate', ...t
 export const openReviewDraft = (start, { read, adopt }) => {
   const { id: authorId, rights } = signInState.get().user;
   const writableKeys = editedKeys.filter((key) => canWrite(rights, reviews.entity, key));
-  const id = start.id ?? newId();
+  let id = start.id ?? newId();
   let stored = start.id ? start : null;
   let base = pick(start, writableKeys);
 
@@ -38,16 +40,28 @@ export const openReviewDraft = (start, { read, adopt }) => {
     return news;
   };
 
+  const continueAsNewDraft = () => {
+    [id, stored] = [newId(), null];
+    toast('This report was finished or deleted on another device. Your text goes on as a new draft.');
+  };
+
+  const request = (changes) =>
+    stored
+      ? reviews.written(api.patch(`/reviews/${id}`, { version: stored.version, ...changes }))
+      : reviews.create({ id, caseId: start.caseId, ...base, ...changes });
+
   /** Gives false if another device got in between. */
   const send = async (keys, extra) => {
     const changes = changesTo(keys);
     try {
-      const sending = stored ? reviews.patch(stored, { ...changes, ...extra }) : reviews.create({ id, caseId: start.caseId, ...base, ...changes });
-      takeIn(await sending, { ...base, ...changes });
+      takeIn(await request({ ...changes, ...extra }), { ...base, ...changes });
       return true;
     } catch (error) {
-      if (!error.clashes) throw error;
-      takeIn(error.current, base);
+      const { current, status, code } = error;
+      const lacksMyWords = current?.state === 'final' && Object.keys(changesFrom(current, pick(changes, textKeys))).length > 0;
+      if (lacksMyWords || code === 'review_final' || (stored && status === 404)) continueAsNewDraft();
+      else if (current) takeIn(current, base);
+      else throw error;
       return false;
     }
   };
@@ -67,7 +81,7 @@ export const openReviewDraft = (start, { read, adopt }) => {
   const inTurn = (work) => enqueue(() => signInState.get().user?.id === authorId && work());
 
   return {
-    id,
+    getId: () => id,
     isUnsaved,
     isStored: () => Boolean(stored),
     save: () => inTurn(storeAll),
@@ -75,9 +89,8 @@ export const openReviewDraft = (start, { read, adopt }) => {
       inTurn(async () => {
         const confirmed = pick(read(), writableKeys);
         await storeAll();
-        if (Object.keys(changesFrom(confirmed, base)).length)
-          throw new Error('This draft was also changed on another device. Read it through, then finish it.');
-        await send([], { state: 'final' });
+        if (stored.state === 'draft' && same(confirmed, base)) await send([], { state: 'final' });
+        if (stored?.state !== 'final') throw new Error('This draft was also changed on another device. Read it through, then finish it.');
       }),
     discard: () =>
       inTurn(async () => {

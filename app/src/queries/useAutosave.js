@@ -4,7 +4,7 @@ import { signInState } from '../services/signInState';
 import { useUnsaved } from '../services/unsaved';
 import { useLatest } from '../utils/useLatest';
 
-export const AUTOSAVE_MS = 10_000;
+const AUTOSAVE_MS = 10_000;
 
 /**
  * Calls `save` while `isUnsaved()`: every ten seconds, as soon as the connection or the sign-in is back, before locking and on going

@@ -12,6 +12,7 @@ import { requireCase } from '../../access/membership.js';
 import { allOf, anyOf, sql } from '../../db/sql.js';
 import { endOfDate, startOfDate } from '../../utils/zonedTime.js';
 import { readEntries } from '../entryFeed.js';
+import { hidingConfidential } from '../leftOut.js';
 
 export const readAll = async (store, viewer, options) => {
   const records = [];
@@ -86,8 +87,8 @@ export const gatherExport = async (viewer, caseId, { from, to, audience, leaveOu
       ...(!has('customFields') && { customFields: undefined }),
     },
     contacts: forClient ? people.map(({ notes, callingRestriction, ...contact }) => contact) : people,
-    goalChoice: has('goals') && { from, to, audience, leftOutEntryIds: [...leftOut] },
-    entries,
+    goalChoice: has('goals') && { from, to, forClient, leftOutEntryIds: [...leftOut] },
+    entries: forClient ? entries.map(await hidingConfidential(caseId)) : entries,
     files: has('files') ? await gatherFiles(viewer, caseId, { period, entries }) : [],
   };
 };

@@ -47,7 +47,6 @@ export const box = (blocks, { tone = 'plain', title } = {}) => {
 /**
  * Vector shapes, in points from the drawing's top left. A shape is one of:
  *   { path, stroke, fill, lineWidth, dash }                SVG path data, with round caps and joins
- *   { circle: [x, y, radius], stroke, fill, lineWidth }
  *   { text, x, y, size, colour, bold, align }              one line, with `y` its baseline and `align` 'left', 'center' or 'right'
  */
 export const drawing = ({ height, shapes }) => ({ type: 'drawing', height, shapes: flatten(shapes) });

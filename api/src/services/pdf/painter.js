@@ -4,11 +4,10 @@ const LEADER_GAP = 5;
 
 /** Draws laid-out pages. `pageNumberOf(heading)` tells where a heading came to lie. */
 export const createPainter = (document, { pen, lines, pageNumberOf }) => {
-  const paintShape = ({ path, circle, stroke, fill, lineWidth = 1, dash }, x, y) => {
+  const paintShape = ({ path, stroke, fill, lineWidth = 1, dash }, x, y) => {
     document.save().translate(x, y).lineWidth(lineWidth).lineCap('round').lineJoin('round');
     if (dash) document.dash([dash].flat()[0], { space: [dash].flat().at(-1) });
-    if (circle) document.circle(...circle);
-    else document.path(path);
+    document.path(path);
     if (fill && stroke) document.fillAndStroke(fill, stroke);
     else if (fill) document.fill(fill);
     else document.stroke(stroke ?? colours.text);

@@ -8,7 +8,7 @@ import { inTransaction } from '../../db/transaction.js';
 import { badInput, conflict, notSignedIn, Refusal } from '../../errors.js';
 import { writeLog } from '../log.js';
 import { userWithPassword } from '../passwords.js';
-import { endSignIn, startSignIn } from '../signIns.js';
+import { endSignIn, renewSignIn, startSignIn } from '../signIns.js';
 import { offerFor } from './offer.js';
 
 const chosenFrom = (offered, ids, problem) => {
@@ -59,8 +59,8 @@ const signOutDevice = async (viewer) => {
   return notSignedIn('The password was wrong five times, so this device is signed out. Everything that was saved is kept.', 'signed_out');
 };
 
-/** Swaps a limited sign-in for the worker's own. Call it outside a transaction, so that a wrong try stays counted. */
-export const takeBack = async (viewer, password, address) => {
+/** Swaps a limited sign-in for the worker's own, or with `stayLocked` renews it however old it is. Call it outside a transaction, so that a wrong try stays counted. */
+export const takeBack = async (viewer, { password, stayLocked }, address) => {
   // Counted before it is checked, so that tries sent at once cannot slip past the limit.
   const tries = await countTry(viewer, 1);
   if (!tries || tries > UNLOCK_TRIES) throw notSignedIn();
@@ -78,6 +78,10 @@ export const takeBack = async (viewer, password, address) => {
   return inTransaction(async () => {
     // A change of password while this one was being checked has ended the sign-in.
     if (!(await sql`SELECT 1 FROM sign_ins WHERE id = ${viewer.signInId} FOR UPDATE`.first())) throw notSignedIn();
+    if (stayLocked) {
+      await countTry(viewer, -tries);
+      return renewSignIn(viewer);
+    }
     await endSignIn(viewer.signInId);
     await logLock(viewer, 'took the device back', viewer.limitedTo);
     return startSignIn(viewer.id);

@@ -23,7 +23,7 @@ const ReviewForm = ({ start, clientName }) => {
   const { values, errors } = useFormikContext();
   const { draft, attempt } = useReviewDraft(start);
   const mayDelete = canRemove(useRights(), reviewEntity) && draft.isStored();
-  const openPdf = () => openDocument(reviewPdfPath(draft.id));
+  const openPdf = () => openDocument(reviewPdfPath(draft.getId()));
 
   const preview = async () => (await attempt(draft.save)) && openPdf();
 

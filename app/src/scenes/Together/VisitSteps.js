@@ -150,6 +150,7 @@ const VisitSteps = ({ opened, purpose }) => {
           opening={
             isThrownAway ? { name: 'Case', params: { caseId: purpose.caseId } } : { name: 'TogetherReview', params: { entryId: visit.entry.id } }
           }
+          mayDiscard={isLost}
           save={draft.save}
           tidy={isThrownAway ? (token) => dropEmptyDraft(visit.entry.id, token) : undefined}
           onClose={() => setIsLeaving(false)}
