@@ -1,4 +1,5 @@
 import { addDays } from '../../common/dates.js';
+import { uploadForm } from '../src/utils/uploadForm.js';
 import { dateIn, endOfDate } from '../src/utils/zonedTime.js';
 import { flushEvents, listenAs } from './support/live.js';
 import { useOrganisation } from './support/organisation.js';
@@ -91,7 +92,60 @@ describe('the header', () => {
   });
 });
 
+test('a birth date in the future is refused', async () => {
+  const { error } = await org.admin.send('POST', '/cases', { clientName: 'Mila', birthDate: inDays(1) });
+  expect(error.fields).toEqual({ birthDate: 'Birth date must not be in the future.' });
+});
+
+test("a group's cases and a case's groups are not saved over a change from the other side", async () => {
+  const [mila, jonas] = [await org.addCase(), await org.addCase()];
+  const group = await org.addGroup([], [mila]);
+  await change(org.admin, jonas, { groupIds: [group.id] });
+  const fromGroup = await org.admin.send('PATCH', `/groups/${group.id}`, { version: group.version, caseIds: [mila.id] });
+  expect(fromGroup.error.current.caseIds.toSorted()).toEqual(idsOf([mila, jonas]));
+  const fromCase = await org.admin.send('PATCH', `/cases/${mila.id}`, { version: mila.version, groupIds: [] });
+  expect(fromCase.error.current.groupIds).toEqual([group.id]);
+});
+
+describe('a hidden time or author', () => {
+  test("is left out of a record's history", async () => {
+    const reader = await org.addWorker({ rights: { 'contact.updatedBy': 'none', 'contact.updatedAt': 'none' } });
+    const { id: caseId } = await org.addCase([reader]);
+    const { id, version } = await org.admin.post('/contacts', { caseId, name: 'Sabine Brandt', role: 'Mother' });
+    await org.admin.patch(`/contacts/${id}`, { version, role: 'Guardian' });
+    const history = await reader.get(`/contacts/${id}/history`);
+    expect(history.at(0)).toEqual({ id: expect.anything(), version: 2, field: 'role', before: 'Mother', after: 'Guardian' });
+  });
+
+  test("is in no list's cursor", async () => {
+    const reader = await org.addWorker({ rights: { 'file.at': 'none' } });
+    const { id: caseId } = await org.addCase([anna, reader]);
+    for (const name of ['a.txt', 'b.txt']) await anna.post('/files', uploadForm({ caseId }, { name, content: 'Notes' }));
+    const { data, next } = await reader.send('GET', `/files?caseId=${caseId}&limit=1`);
+    expect(JSON.parse(Buffer.from(next, 'base64url'))).toEqual([data[0].id]);
+  });
+});
+
+test("deleting a file that has an entry's id leaves that entry in the handover book", async () => {
+  const [author, other] = [await org.addWorker(), await org.addWorker()];
+  const { id: caseId } = await org.addCase([author, other]);
+  const { id } = await author.post('/entries', { caseId, type: 'handover', text: 'Needs her inhaler.', state: 'final' });
+  await other.post('/files', uploadForm({ id, caseId }, { name: 'a.txt', content: 'Notes' }));
+  await other.delete(`/files/${id}`);
+  expect(await other.get('/handover')).toMatchObject([{ kind: 'entry', record: { text: 'Needs her inhaler.' } }]);
+});
+
 describe('closing', () => {
+  test("counts drafts of review reports too, and none that the asker's role may not read", async () => {
+    const blind = await org.addWorker({ rights: { 'entry.*': 'none' } });
+    const { id: caseId } = await org.addCase([anna, blind]);
+    await anna.post('/entries', { caseId, type: 'daily', text: 'Half a thought' });
+    await anna.post('/reviews', { caseId, periodFrom: inDays(-30), periodTo: inDays(0) });
+    expect(await org.admin.get(`/drafts/count?caseId=${caseId}&userId=${anna.id}`)).toEqual({ count: 2 });
+    expect(await blind.get(`/drafts/count?caseId=${caseId}`)).toEqual({ count: 1 });
+    expect((await blind.send('GET', `/drafts/count?caseId=${caseId}&userId=${anna.id}`)).status).toBe(403);
+  });
+
   test('counts the drafts first, makes the case read-only and is undone by reopening', async () => {
     const mila = await org.addCase([anna, ben]);
     const write = (person) => person.send('POST', '/entries', { caseId: mila.id, type: 'daily', text: 'Half a thought' });

@@ -231,6 +231,11 @@ describe('group documentation', () => {
     expect(await ben.get('/entries?q=upstairs')).toEqual([]);
   });
 
+  test("notes of a group entry that is not for the client's copy are not for it either", async () => {
+    await anna.post('/entries', evening({ caseNotes: notes(), state: 'final', notForClient: true }));
+    expect(await ben.get(`/entries?caseId=${caseId}`)).toMatchObject([{ text: 'Mila laid the table.', notForClient: true }]);
+  });
+
   test("a note for someone else's case is refused, and nothing is stored", async () => {
     expect((await ben.send('POST', '/entries', evening({ caseNotes: notes(), state: 'final' }))).status).toBe(400);
     expect([...(await textsIn(ben)), ...(await ben.get(`/entries?groupId=${groupId}`))]).toEqual([]);
@@ -244,5 +249,20 @@ describe('group documentation', () => {
     await anna.patch(`/entries/${id}`, { version: 1, caseNotes, state: 'final' });
     await org.admin.put(`/cases/${annasOwn}/members/${anna.id}`, {});
     expect(await anna.get(`/entries?caseId=${annasOwn}`)).toMatchObject([{ text: 'Jonas stayed upstairs.', state: 'draft' }]);
+  });
+});
+
+describe('a create', () => {
+  test('that is sent twice at once is answered twice with the one record, also where a rule allows only one', async () => {
+    const { id: amendsId } = await anna.post('/entries', { caseId, type: 'daily', text: 'Wrong client.', state: 'final' });
+    const amendment = { id: randomUUID(), amendsId, type: 'daily', text: 'Meant for Jonas.', enteredInError: true, state: 'final' };
+    const answers = await Promise.all([anna.post('/entries', amendment), anna.post('/entries', amendment)]);
+    expect(answers.map(({ id }) => id)).toEqual([amendment.id, amendment.id]);
+  });
+
+  test('may name its own author, but no other', async () => {
+    const entry = { caseId, type: 'daily', text: 'Home visit.' };
+    expect(await anna.post('/entries', { ...entry, authorId: anna.id })).toMatchObject({ authorId: anna.id });
+    expect((await anna.send('POST', '/entries', { ...entry, authorId: ben.id })).error.fields).toEqual({ authorId: 'Author cannot be set here.' });
   });
 });

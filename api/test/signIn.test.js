@@ -77,6 +77,12 @@ describe('signing in', () => {
     expect((await trySignIn(email, PASSWORD)).status).toBe(200);
   });
 
+  test('lets any number of right tries in, even at once', async () => {
+    const { email } = await org.addWorker();
+    const tries = await Promise.all(Array.from({ length: 14 }, () => trySignIn(email, PASSWORD)));
+    expect(tries.map(({ status }) => status)).toEqual(Array(14).fill(200));
+  });
+
   test('allows fifty wrong tries from all addresses together, and does not count right ones', async () => {
     const { email } = await org.addWorker();
     for (let times = 0; times < 11; times += 1) expect((await trySignIn(email, PASSWORD)).status).toBe(200);

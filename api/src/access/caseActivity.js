@@ -2,7 +2,8 @@ import { sql } from '../db/sql.js';
 
 const MOST_COUNTED = 100;
 
-const inFile = ({ caseId, groupId }) => (caseId ? sql`written."caseId" = ${caseId}` : sql`written."groupId" = ${groupId}`);
+/** For a table under the name `written`. */
+export const inFile = ({ caseId, groupId }) => (caseId ? sql`written."caseId" = ${caseId}` : sql`written."groupId" = ${groupId}`);
 
 /** Selects the entries of a case or a group that a colleague finalised or amended after an instant. */
 export const newSince = (viewer, file, instant) => sql`

@@ -14,9 +14,10 @@ export const createReader = ({ entity, model, scope, columns, shape = (viewer, r
 
   const present = (viewer, row) => redact(viewer.rights, entity, shape(viewer, row));
 
-  // Neither the order of a list nor its filters may give a hidden field away.
+  // Neither the order of a list nor its filters may give a hidden field away. A creation time that has no right of its own
+  // would stand in for a hidden time.
   const visibleOrder = (viewer, keys) => {
-    const usable = [keys, ['createdAt'], []].find((candidate) => candidate.every((key) => isVisible(viewer, key)));
+    const usable = [keys, entity.fields.createdAt ? ['createdAt'] : [], []].find((candidate) => candidate.every((key) => isVisible(viewer, key)));
     return Object.fromEntries([...usable, 'id'].map((key) => [key, column(key)]));
   };
   const equalTo = (viewer, filters) =>

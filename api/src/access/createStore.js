@@ -9,6 +9,8 @@ import { emit } from '../services/signals.js';
 import { parseInput, requireRemovable, requireWritable } from './checks.js';
 import { createReader } from './createReader.js';
 
+const OWNER_KEYS = ['userId', 'authorId', 'updatedBy', 'uploadedBy'];
+
 const mergeKeys = (stored, sent) => Object.fromEntries(Object.entries({ ...stored, ...sent }).filter(([, value]) => value !== null));
 
 /**
@@ -66,6 +68,12 @@ export const createStore = (policy) => {
   const withMergedKeys = (values, row = {}) =>
     Object.fromEntries(Object.entries(values).map(([key, value]) => [key, entity.fields[key]?.perKey ? mergeKeys(row[key], value) : value]));
 
+  // A program may spell out what the server would set anyway: the first state, or itself as the record's owner.
+  const withoutImplied = (viewer, body) => {
+    const isImplied = ([key, value]) => entity.fields[key]?.server && value === (OWNER_KEYS.includes(key) ? viewer.id : entity.fields[key].default);
+    return Object.entries(body).some(isImplied) ? Object.fromEntries(Object.entries(body).filter((entry) => !isImplied(entry))) : body;
+  };
+
   /** The answer to a create that was already carried out, if it was. */
   const findRepeated = async (viewer, id) => {
     const stored = id && (await sql`SELECT "createdBy" FROM ${identifier(model.tableName)} WHERE id = ${id}`.first());
@@ -76,7 +84,7 @@ export const createStore = (policy) => {
 
   /** A POST: validates, checks field rights and answers a repeat. `save(values)` applies the entity's rules and gives the row. */
   const create = async (viewer, body, save = (values) => insert(viewer, values)) => {
-    const values = parseWritable(viewer, entity.createSchema, body);
+    const values = parseWritable(viewer, entity.createSchema, withoutImplied(viewer, body));
     return (await findRepeated(viewer, values.id)) ?? reader.presentWritten(viewer, await save(withMergedKeys(values)));
   };
 

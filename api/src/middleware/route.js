@@ -24,8 +24,9 @@ const parseIds = (params) =>
     })
   );
 
-// Two copies of one create can both find nothing stored. The loser runs again and is answered as a repeat.
-const lostRaceForId = (error) => (error.original ?? error).constraint?.endsWith('_pkey');
+// Two copies of one create can both find nothing stored. The loser then trips over the id or over a rule that the winner
+// has just used up. It runs again, and is answered as a repeat.
+const mayHaveLostRace = (error, sent) => (error.original ?? error).constraint?.endsWith('_pkey') || (error.status === 409 && Boolean(sent?.id));
 
 const handlerOf = (method, options, work) => {
   const changes = method !== 'get';
@@ -43,7 +44,7 @@ const handlerOf = (method, options, work) => {
 
     const call = () => work({ viewer, params, query, body, request, response });
     const attempt = transaction ? () => inTransaction(call) : call;
-    const result = await attempt().catch((error) => (lostRaceForId(error) && !request.is('multipart') ? attempt() : Promise.reject(error)));
+    const result = await attempt().catch((error) => (mayHaveLostRace(error, sent) && !request.is('multipart') ? attempt() : Promise.reject(error)));
     if (!response.headersSent) response.json(result instanceof Page ? result : { data: result ?? null });
   };
 };

@@ -1,6 +1,7 @@
 import { caseEntity } from '../../../common/entities/cases.js';
 import { requireRight, requireWritable } from '../access/checks.js';
 import { stillAssigned } from '../access/membership.js';
+import { raiseVersions } from '../db/raiseVersions.js';
 import { sql } from '../db/sql.js';
 import { badInput } from '../errors.js';
 import { dateIn } from '../utils/zonedTime.js';
@@ -17,8 +18,11 @@ const afterChange = async (viewer, action, { caseId, userId }) => {
   await announceCase(caseId);
 };
 
-// A list of staff that was read before the change must not be saved over it.
-const raiseVersions = (assignments) => sql`UPDATE cases SET version = version + 1 WHERE id = ANY(${assignments.map(({ caseId }) => caseId)})`.run();
+const outdateCases = (assignments) =>
+  raiseVersions(
+    'cases',
+    assignments.map(({ caseId }) => caseId)
+  );
 
 const endWhere = async (viewer, condition) => {
   const ended = await sql`DELETE FROM case_members WHERE ${condition} RETURNING "caseId", "userId"`.all();
@@ -50,12 +54,12 @@ export const assign = async (viewer, assignment) => {
   requireStaffing(viewer, assignment);
   await requireActiveUsers([assignment.userId], 'userId');
   await begin(viewer, assignment);
-  await raiseVersions([assignment]);
+  await outdateCases([assignment]);
 };
 
 export const unassign = async (viewer, { caseId, userId }) => {
   requireStaffing(viewer);
-  await raiseVersions(await endWhere(viewer, sql`"caseId" = ${caseId} AND "userId" = ${userId}`));
+  await outdateCases(await endWhere(viewer, sql`"caseId" = ${caseId} AND "userId" = ${userId}`));
 };
 
 /** For a create or patch of the case, which raises its version itself. */
@@ -73,7 +77,7 @@ const extend = async (viewer, assignments, until = null) => {
     WHERE NOT EXISTS (
       SELECT FROM case_members WHERE "caseId" = wanted."caseId" AND "userId" = wanted."userId" AND (until IS NULL OR until >= ${until}::date)
     )`.all();
-  await raiseVersions(missing);
+  await outdateCases(missing);
   for (const assignment of missing) await begin(viewer, { ...assignment, until });
   return missing;
 };
@@ -107,5 +111,5 @@ export const handOver = async (viewer, { fromUserId, toUserId, until = null, ...
 export const endLapsedAssignments = async () => {
   const organisation = await sql`SELECT "timeZone" FROM organisations`.first();
   const ended = organisation && (await endWhere(null, sql`until < ${dateIn(Date.now(), organisation.timeZone)}`));
-  if (ended?.length) await raiseVersions(ended);
+  if (ended?.length) await outdateCases(ended);
 };

@@ -4,7 +4,7 @@ import { isBlank } from '../../../common/text.js';
 import { cases, withLists } from '../access/case.js';
 import { requireRight } from '../access/checks.js';
 import { refuseIfClosed } from '../access/membership.js';
-import { forbidden } from '../errors.js';
+import { badInput, forbidden } from '../errors.js';
 import { setCaseMembers } from './assignments.js';
 import { checkedCustomFields, readCaseFields } from './caseFields.js';
 import { fieldWordsOf, wordsOf } from './caseSearch.js';
@@ -21,6 +21,7 @@ const refuseTeamFields = (values) => {
 
 /** The columns to store for the values that were sent. */
 const toStore = async (viewer, values, before) => {
+  if (values.birthDate > viewer.today) throw badInput({ birthDate: 'Birth date must not be in the future.' });
   const stored = { ...withNameWords(values) };
   if (values.status && values.status !== before?.status) stored.closedAt = values.status === 'closed' ? Date.now() : null;
   for (const key of ['address', 'summary']) if (key in values && isBlank(values[key])) stored[key] = null;

@@ -63,9 +63,9 @@ const newEntry = (viewer, values) => {
 };
 
 /** Each note becomes an entry of its case. If the author has left that case meanwhile, it waits there as a draft. */
-const fileCaseNotes = async (viewer, { type, occurredAt, caseNotes }, isOnCase) => {
+const fileCaseNotes = async (viewer, { type, occurredAt, significant, notForClient, caseNotes }, isOnCase) => {
   for (const { caseId, text } of caseNotes.filter((note) => !isBlank(note.text))) {
-    await save(viewer, newEntry(viewer, { caseId, type, text, occurredAt, state: isOnCase(caseId) ? 'final' : 'draft' }));
+    await save(viewer, newEntry(viewer, { caseId, type, text, occurredAt, significant, notForClient, state: isOnCase(caseId) ? 'final' : 'draft' }));
   }
 };
 

@@ -1,10 +1,8 @@
 import { entryEntity } from '../../../common/entities/entries.js';
 import { canRead, redact } from '../../../common/rights.js';
-import { countNewSince, lastLook } from '../access/caseActivity.js';
+import { countNewSince, inFile, lastLook } from '../access/caseActivity.js';
 import { userName } from '../access/membership.js';
-import { identifier, sql } from '../db/sql.js';
-
-const inFile = ({ caseId, groupId }) => sql`${identifier(caseId ? 'caseId' : 'groupId')} = ${caseId ?? groupId}`;
+import { sql } from '../db/sql.js';
 
 /** Notes that the viewer has looked at a file now. Gives when they looked before, and how much is new since. */
 export const markSeen = async (viewer, file) => {
@@ -18,7 +16,7 @@ export const markSeen = async (viewer, file) => {
 /** Of colleagues' drafts the team learns only that they exist, whose they are, and since when. */
 export const listTeamDrafts = async (viewer, file) => {
   const drafts = await sql`
-    SELECT "authorId", ${userName(sql`"authorId"`)} AS "authorName", "createdAt" FROM entries
+    SELECT "authorId", ${userName(sql`"authorId"`)} AS "authorName", "createdAt" FROM entries written
     WHERE ${inFile(file)} AND state = 'draft' AND "authorId" <> ${viewer.id}
     ORDER BY ${canRead(viewer.rights, entryEntity, 'createdAt') ? sql`"createdAt"` : sql`id`} LIMIT 200`.all();
   return drafts.map((draft) => redact(viewer.rights, entryEntity, draft));
@@ -28,5 +26,5 @@ export const listTeamDrafts = async (viewer, file) => {
 export const listAuthors = (viewer, file) =>
   sql`
     SELECT id, name FROM users
-    WHERE id = ANY(ARRAY(SELECT DISTINCT "authorId" FROM entries WHERE ${inFile(file)} AND state = 'final' AND "amendsId" IS NULL))
+    WHERE id = ANY(ARRAY(SELECT DISTINCT "authorId" FROM entries written WHERE ${inFile(file)} AND state = 'final' AND "amendsId" IS NULL))
     ORDER BY name`.all();

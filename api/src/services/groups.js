@@ -2,6 +2,7 @@ import { MOST_ASSIGNMENTS } from '../../../common/caseForms.js';
 import { caseEntity } from '../../../common/entities/cases.js';
 import { requireReadable, requireWritable } from '../access/checks.js';
 import { stillAssigned } from '../access/membership.js';
+import { raiseVersions } from '../db/raiseVersions.js';
 import { sql } from '../db/sql.js';
 import { announceCase } from './assignments.js';
 import { announce, announceRights } from './live/announce.js';
@@ -18,6 +19,7 @@ export const setGroupsOfCase = async (caseId, before, after) => {
   await requireExisting('groups', added, 'groupIds', 'One of the chosen groups does not exist.');
   await link(added, [caseId]);
   await unlink(removed, [caseId]);
+  await raiseVersions('groups', [...added, ...removed]);
   for (const groupId of [...added, ...removed]) await announce({ event: 'group.changed', id: groupId }, { groupId, holdersOf: 'admin.cases' });
 };
 
@@ -26,6 +28,7 @@ const setCasesOfGroup = async (viewer, groupId, before, after) => {
   await requireExisting('cases', added, 'caseIds', 'One of the chosen cases does not exist.');
   await link([groupId], added);
   await unlink([groupId], removed);
+  await raiseVersions('cases', [...added, ...removed]);
   for (const caseId of [...added, ...removed]) {
     await writeLog(viewer, 'changed', { caseId, entity: 'case', recordId: caseId });
     await announceCase(caseId);

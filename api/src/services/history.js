@@ -1,4 +1,4 @@
-import { allows } from '../../../common/rights.js';
+import { allows, canRead } from '../../../common/rights.js';
 import { changesFrom } from '../../../common/same.js';
 import { userName } from '../access/membership.js';
 import { readPage } from '../db/paging.js';
@@ -33,7 +33,7 @@ export const readHistory = async (viewer, entity, visible, query) => {
     .map(({ field }) => field.split('.'))
     .filter(([key, inner]) => key in visible && allows(viewer.rights, `${entity.name}.${inner}`, 'read'))
     .map((parts) => parts.join('.'));
-  return readPage(
+  const page = await readPage(
     {
       select: sql`SELECT id, version, field, before, after, "userId", ${userName(sql`"userId"`)} AS "userName", at FROM changes`,
       where: sql`"recordId" = ${visible.id} AND entity = ${entity.name} AND field = ANY(${[...Object.keys(visible), ...readable]})`,
@@ -42,4 +42,11 @@ export const readHistory = async (viewer, entity, visible, query) => {
     },
     query
   );
+  // Where the record itself says who changed it and when, the same rights hold for every earlier change.
+  const shows = (key) => !entity.fields[key] || canRead(viewer.rights, entity, key);
+  return page.map(({ userId, userName: name, at, ...change }) => ({
+    ...change,
+    ...(shows('updatedBy') && { userId, userName: name }),
+    ...(shows('updatedAt') && { at }),
+  }));
 };

@@ -10,9 +10,10 @@ import { TimeCategory } from '../models/timeCategory.js';
 import { User } from '../models/user.js';
 import { writeLog } from './log.js';
 import { requireKnownCountry } from './organisation.js';
-import { hashPassword, throttled } from './passwords.js';
+import { hashPassword } from './passwords.js';
 import { secretNamed } from './secrets.js';
 import { startSignIn } from './signIns.js';
+import { throttled } from './throttle.js';
 
 // Every appointment and time record needs a category, so a new team starts with some.
 const FIRST_CATEGORIES = ['Direct contact', 'Team and documentation', 'Travel'];

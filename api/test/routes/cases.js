@@ -16,7 +16,7 @@ export default {
   'PATCH /cases/:id': {
     rights: ['case.*', 'case.birthDate'],
     outsider: 404,
-    request: ({ caseId }) => [`/cases/${caseId}`, { version: 1, birthDate: '2011-03-01' }],
+    request: async ({ caseId, member }) => [`/cases/${caseId}`, { version: (await member.get(`/cases/${caseId}`)).version, birthDate: '2011-03-01' }],
   },
   'PUT /cases/:id/members/:userId': forAdministration(({ caseId, admin }) => [`/cases/${caseId}/members/${admin.id}`, { until: '2199-01-01' }]),
   'DELETE /cases/:id/members/:userId': forAdministration(({ caseId, member }) => [`/cases/${caseId}/members/${member.id}`]),

@@ -34,7 +34,7 @@ export default {
 
   'GET /reviews': forTheTeam(['review.*'], ({ caseId }) => [`/reviews?caseId=${caseId}`]),
   'GET /reviews/due': acrossMyCases(['case.nextReviewDate'], async ({ member, caseId }) => {
-    await member.patch(`/cases/${caseId}`, { version: 1, nextReviewDate: '2020-01-01' });
+    await member.patch(`/cases/${caseId}`, { version: (await member.get(`/cases/${caseId}`)).version, nextReviewDate: '2020-01-01' });
     return ['/reviews/due'];
   }),
   'GET /cases/:id/review-period': forTheTeam(['review.*'], ({ caseId }) => [`/cases/${caseId}/review-period`]),

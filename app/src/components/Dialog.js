@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useSignInStatus } from '../services/signInState';
@@ -6,6 +6,7 @@ import { noteActivity } from '../services/watchSession';
 import colors from '../utils/colors';
 import { radius } from '../utils/theme';
 import Row from './Row';
+import Scroller from './Scroller';
 import Text from './Text';
 
 /** A dialog, open for as long as it is rendered. `actions` are its buttons. It hides behind the lock, so keep typed text in its parent. */
@@ -26,9 +27,9 @@ const Dialog = ({ title, onClose, actions, overLock, children }) => {
           <Text variant="heading" role="heading" aria-level={2} style={{ paddingHorizontal: 20, flexShrink: 0 }}>
             {title}
           </Text>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 12, paddingHorizontal: 20 }}>
+          <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 12, paddingHorizontal: 20 }}>
             {children}
-          </ScrollView>
+          </Scroller>
           <Row wrap style={{ justifyContent: 'flex-end', paddingHorizontal: 20 }}>
             {actions}
           </Row>

@@ -19,7 +19,7 @@ const History = ({ query, entity, fieldOf = (change) => entity.fields[change.fie
           <Card key={change.id} style={{ gap: 2 }}>
             <Row spread>
               <Text bold>{fieldOf(change).label}</Text>
-              <Text variant="small">{formatInstant(change.at)}</Text>
+              {change.at ? <Text variant="small">{formatInstant(change.at)}</Text> : null}
             </Row>
             <Row spread>
               <Text variant="small" selectable>

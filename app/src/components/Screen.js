@@ -1,7 +1,7 @@
 import { mdiArrowLeft, mdiClose, mdiPlus } from '@mdi/js';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import colors from '../utils/colors';
@@ -11,6 +11,7 @@ import Button from './Button';
 import Column from './Column';
 import OfflineBanner from './OfflineBanner';
 import Row from './Row';
+import Scroller from './Scroller';
 import Text from './Text';
 import { useContentStyle, useGutter } from './useContentStyle';
 
@@ -62,12 +63,12 @@ const Screen = ({ overline, title, subtitle, actions, header, closes, add, foote
       <Sheet>
         <OfflineBanner style={{ marginHorizontal: gutter, marginTop: 12 }} />
         {scroll ? (
-          <ScrollView
+          <Scroller
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentStyle, { gap: 16, flexGrow: 1 }, footer && { paddingBottom: 20 }]}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={{ flex: 1 }}>{children}</View>
         )}

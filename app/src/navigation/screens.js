@@ -9,7 +9,9 @@ import files from '../scenes/Files/screens';
 import goals from '../scenes/Goals/screens';
 import handover from '../scenes/Handover/screens';
 import home from '../scenes/Home/screens';
+import log from '../scenes/Log/screens';
 import procedures from '../scenes/Procedures/screens';
+import register from '../scenes/Register/screens';
 import reports from '../scenes/Reports/screens';
 import resources from '../scenes/Resources/screens';
 import time from '../scenes/Time/screens';
@@ -34,7 +36,9 @@ export const screens = {
   ...goals,
   ...handover,
   ...home,
+  ...log,
   ...procedures,
+  ...register,
   ...reports,
   ...resources,
   ...time,

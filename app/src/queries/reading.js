@@ -13,11 +13,17 @@ const queryOptions = (kind, path, params, { events = [], caseId = params?.caseId
 });
 
 // react-query keeps the last data when a refetch fails. That is right offline, and wrong once access has ended.
-const resultOf = (query) => ({ data: isRefusal(query.error) ? undefined : query.data, error: query.error, refetch: query.refetch });
+const forgettingIfRefused = (load) => (context) =>
+  load(context).catch((error) => {
+    if (isRefusal(error)) context.client.getQueryCache().find({ queryKey: context.queryKey })?.setState({ data: undefined, dataUpdatedAt: 0 });
+    throw error;
+  });
+
+const resultOf = ({ data, error, refetch }) => ({ data: isRefusal(error) ? undefined : data, error, refetch });
 
 /** One answer of the API. */
 export const useData = (path, params, options) =>
-  resultOf(useQuery({ ...queryOptions('data', path, params, options), queryFn: () => api.get(path, params) }));
+  resultOf(useQuery({ ...queryOptions('data', path, params, options), queryFn: forgettingIfRefused(() => api.get(path, params)) }));
 
 const rowsOf = ({ pages }) => pages.flatMap((page) => page.data);
 
@@ -25,7 +31,7 @@ const rowsOf = ({ pages }) => pages.flatMap((page) => page.data);
 export const usePages = (path, params, options) => {
   const query = useInfiniteQuery({
     ...queryOptions('pages', path, params, options),
-    queryFn: ({ pageParam }) => api.page(path, { ...params, cursor: pageParam }),
+    queryFn: forgettingIfRefused(({ pageParam }) => api.page(path, { ...params, cursor: pageParam })),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.next,
     select: rowsOf,
@@ -41,4 +47,4 @@ export const fetchAllRows = async (path, params, cursor) => {
 
 /** Every row of a list that is short by its nature. */
 export const useAllRows = (path, params, options) =>
-  resultOf(useQuery({ ...queryOptions('all', path, params, options), queryFn: () => fetchAllRows(path, params) }));
+  resultOf(useQuery({ ...queryOptions('all', path, params, options), queryFn: forgettingIfRefused(() => fetchAllRows(path, params)) }));

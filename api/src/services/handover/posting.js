@@ -15,7 +15,8 @@ const idsOf = ({ caseIds = [], groupId, userIds = [] }) => [...caseIds, groupId,
 const posting = (items) => sql`
   INSERT INTO handover_items
   SELECT * FROM json_populate_recordset(NULL::handover_items, ${JSON.stringify(lastOfEach(items, ({ id, placeId }) => id + placeId))})
-  ON CONFLICT (id, "placeId") DO UPDATE SET at = excluded.at, "byUserId" = excluded."byUserId" RETURNING 1`;
+  ON CONFLICT (id, "placeId") DO UPDATE SET at = excluded.at, "byUserId" = excluded."byUserId"
+  WHERE handover_items.kind = excluded.kind RETURNING 1`;
 
 /** Puts a record at the top of the books of its places (`caseIds`, `groupId`, `userIds`), unread for all but the viewer. */
 export const postItem = async (viewer, kind, id, places) => {
@@ -23,7 +24,8 @@ export const postItem = async (viewer, kind, id, places) => {
   await announceTo(id, kind, places);
 };
 
-export const withdrawItem = async (id) => {
+/** Callers choose their records' ids, so the same id can stand for records of two kinds. */
+export const withdrawItem = async (kind, id) => {
   await writeCollected();
-  await sql`DELETE FROM handover_items WHERE id = ${id}`.run();
+  await sql`DELETE FROM handover_items WHERE id = ${id} AND kind = ${kind}`.run();
 };

@@ -18,6 +18,9 @@ import ClosingButton from './ClosingButton';
 import { inLine } from './describeCase';
 import WithCase from './WithCase';
 
+const NOT_SHOWN = 'You are not on this case, so its documentation is not shown.';
+const HOW_TO_JOIN = 'To read it or to delete a file, assign yourself. That is logged.';
+
 const since = (what, instant) => instant && `${what} ${formatDate(dateOf(instant))}`;
 
 /** A case's place in the register: the client's details, who is on it, and whether it is open. */
@@ -33,7 +36,7 @@ const CaseDetails = () => {
         title={nameOfCase(theCase)}
         subtitle={inLine(since('Opened', theCase.createdAt), since('closed', theCase.closedAt))}
       >
-        {theCase.isMember ? null : <Banner tone="grey" message="You are not on this case, so its documentation is not shown." />}
+        {theCase.isMember ? null : <Banner tone="grey" message={can(rights, 'admin.cases', 'write') ? `${NOT_SHOWN} ${HOW_TO_JOIN}` : NOT_SHOWN} />}
         <ClientFacts theCase={theCase} />
         <CaseStaff theCase={theCase} />
         <CaseGroups theCase={theCase} />

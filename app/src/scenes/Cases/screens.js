@@ -1,5 +1,3 @@
-import log from '../Log/screens';
-import register from '../Register/screens';
 import Case from './Case';
 import CaseDetails from './CaseDetails';
 import CaseForm from './CaseForm';
@@ -14,6 +12,4 @@ export default {
   CaseDetails: { component: CaseDetails, path: 'cases/:caseId/details', tab: 'Cases' },
   CaseHistory: { component: CaseHistory, path: 'cases/:caseId/history', tab: 'Cases' },
   CaseForm: { component: CaseForm, path: 'case/:caseId?', tab: 'Cases', fullScreen: true },
-  ...register,
-  ...log,
 };
