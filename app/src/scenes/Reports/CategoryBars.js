@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { seriesColors } from '../../utils/seriesColors';
+import { seriesColors } from '../../utils/colors';
 
 const [otherColor, specialistColor] = seriesColors;
 
