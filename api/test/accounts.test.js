@@ -42,6 +42,16 @@ describe('users', () => {
     expect((await org.stranger.post('/auth/sign-in', { email: worker.email, password: 'told in person' })).user.mustChangePassword).toBe(true);
   });
 
+  test('whoever manages only users can neither become an administrator nor take over one', async () => {
+    const [manager, worker] = [await org.addWorker({ rights: { 'admin.users': 'write' } }), await org.addWorker()];
+    const statusOf = async ({ id }, values) => (await manager.send('PATCH', `/users/${id}`, { version: 1, ...values })).status;
+    const roleIds = [org.roles.Administrator.id];
+    expect(await statusOf(manager, { roleIds })).toBe(403);
+    expect(await statusOf(org.admin, { password: 'known to the manager' })).toBe(403);
+    expect((await manager.send('POST', '/users', { name: 'Eve', email: 'eve@example.org', password: PASSWORD, roleIds })).status).toBe(403);
+    expect(await statusOf(worker, { roleIds: [org.roles['Read-only'].id] })).toBe(200);
+  });
+
   test('the last administrator cannot be removed, in any way', async () => {
     const role = org.roles.Administrator;
     for (const [path, values] of [
@@ -75,6 +85,13 @@ describe('roles', () => {
     expect(await org.admin.send('DELETE', `/roles/${roleId}`)).toMatchObject({ status: 409, error: { code: 'in_use' } });
   });
 
+  test('a restriction that nothing would enforce is refused', async () => {
+    const statusOf = async (rights) => (await org.admin.send('POST', '/roles', { name: 'Trainee', rights })).status;
+    expect(await statusOf({ 'entry.*': 'write', 'entry.state': 'read' })).toBe(400);
+    expect(await statusOf({ 'rating.*': 'write', 'rating.perspective': 'read' })).toBe(400);
+    expect(await statusOf({ 'entry.*': 'read', 'entry.state': 'read' })).toBe(200);
+  });
+
   test('a change holds from the next request, and on open sockets', async () => {
     const [writer, reader] = [await org.addWorker(), await org.addWorker({ rights: {} })];
     const { id: caseId } = await org.addCase([writer, reader]);
@@ -98,6 +115,15 @@ test("the organisation's settings reach everyone, and an unknown country is refu
 });
 
 describe('the log', () => {
+  test('does not tell a reader the author or the time that their role hides', async () => {
+    const author = await org.addWorker();
+    const readers = [await org.addWorker({ rights: { 'entry.authorId': 'none' } }), await org.addWorker({ rights: { 'entry.finalizedAt': 'none' } })];
+    const { id: caseId } = await org.addCase([author, ...readers]);
+    await addEntry(author, caseId);
+    const tellsOfEntries = async (person) => (await person.get(`/cases/${caseId}/log`)).some(({ entity }) => entity === 'entry');
+    expect(await Promise.all([author, ...readers].map(tellsOfEntries))).toEqual([true, false, false]);
+  });
+
   test('says who signed in, and who opened, changed and exported which case', async () => {
     const worker = await org.addWorker();
     const { id: caseId } = await org.addCase([worker]);

@@ -97,6 +97,24 @@ describe('the handover book', () => {
     expect(await unread(ben)).toBe(0);
   });
 
+  test('an item that is committed after a later one was marked read is still unread', async () => {
+    const { id } = await write(anna, { caseId: mila.id });
+    await ben.put(`/handover/${id}/read`);
+    await ben.put('/handover/read', {});
+    const slow = await write(anna, { caseId: mila.id });
+    await org.server.sql('UPDATE handover_items SET at = (SELECT at - 1 FROM handover_items WHERE id = $1) WHERE id = $2', [id, slow.id]);
+    expect((await ben.get('/handover')).map(({ read }) => read)).toEqual([true, false]);
+  });
+
+  test('older items stay read under a bookmark alone', async () => {
+    const { id } = await write(anna, { caseId: mila.id });
+    await org.server.sql('UPDATE case_members SET "joinedAt" = 0 WHERE "caseId" = $1', [mila.id]);
+    await org.server.sql('UPDATE handover_items SET at = at - $1 WHERE id = $2', [HOUR, id]);
+    expect(await unread(ben)).toBe(1);
+    await ben.put('/handover/read', {});
+    expect([await unread(ben), await org.server.sql('SELECT * FROM handover_reads WHERE "userId" = $1', [ben.id])]).toEqual([0, []]);
+  });
+
   test('the unread count starts from the day one joined, and pages lose nothing', async () => {
     const written = [];
     for (let count = 0; count < 5; count += 1) written.unshift((await write(anna, { caseId: mila.id })).id);

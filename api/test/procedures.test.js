@@ -82,7 +82,9 @@ describe('procedures', () => {
     expect(await anna.get('/entries?q=boath')).toMatchObject([{ id: entry.id }]);
     expect(await restricted.get('/entries?q=boath')).toEqual([]);
     expect((await write(procedure, answering(fields, good), {}, restricted)).status).toBe(403);
-    expect((await write(procedure, answering(fields.slice(1), good.slice(1)), {}, restricted)).status).toBe(200);
+    const { data: partial } = await write(procedure, answering(fields.slice(1), good.slice(1)), {}, restricted);
+    expect((await anna.patch(`/entries/${partial.id}`, { version: partial.version, notForClient: true })).notForClient).toBe(true);
+    expect((await anna.send('PATCH', `/entries/${partial.id}`, { version: partial.version + 1, answers: answering(fields, good) })).status).toBe(409);
   });
 });
 

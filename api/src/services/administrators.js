@@ -1,8 +1,16 @@
-import { allows, mergeRights } from '../../../common/rights.js';
+import { adminRights, allows, levelOf, mergeRights } from '../../../common/rights.js';
 import { sql } from '../db/sql.js';
-import { conflict } from '../errors.js';
+import { conflict, forbidden } from '../errors.js';
 
 const isAdministrator = ({ rights }) => ['admin.users', 'admin.roles'].every((key) => allows(mergeRights(rights), key, 'write'));
+
+/** Whoever manages users but not roles could otherwise give themselves every right, or take over an administrator's account. */
+export const requireRankFor = async (viewer, roleIds = []) => {
+  if (allows(viewer.rights, 'admin.roles', 'write')) return;
+  const roles = await sql`SELECT rights FROM roles WHERE id = ANY(${roleIds})`.all();
+  const outranks = ({ rights }) => Object.keys(adminRights).some((key) => !allows(viewer.rights, key, levelOf(rights, key)));
+  if (roles.some(outranks)) throw forbidden('This involves administration rights that you do not have. Ask someone who manages roles.');
+};
 
 /** Runs a change of users or roles, and refuses it if nobody would be left who can manage them. */
 export const keepingAnAdministrator = async (change) => {

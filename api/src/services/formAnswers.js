@@ -24,6 +24,8 @@ const requireComplete = (viewer, { type, form, answers }) => {
 
 /** Gives an entry its own copy of the form that was chosen. A draft may be half filled in; a final entry must fit the form. */
 export const applyForm = async ({ viewer, entry, before }) => {
+  // A final entry only changes its marks, perhaps by someone who could have given more answers than its author.
+  if (before?.state === 'final') return;
   if (!same(entry.procedureId, before?.procedureId)) entry.form = entry.procedureId ? await formAsItIs(entry.procedureId) : null;
 
   const given = Object.entries(parseInput(withAnswers, entry).answers).filter(([, value]) => isAnswered(value));

@@ -1,5 +1,5 @@
 import { entitiesWithRights } from '../../../common/entities/index.js';
-import { can } from '../../../common/rights.js';
+import { can, canRead } from '../../../common/rights.js';
 import { cases } from '../access/case.js';
 import { userName } from '../access/membership.js';
 import { readPage } from '../db/paging.js';
@@ -9,8 +9,24 @@ import { endOfDate, startOfDate } from '../utils/zonedTime.js';
 // These lines tell what a field of the case holds, so they are hidden with it.
 const actionsByRight = { 'case.memberUserIds': ['assigned', 'unassigned'], 'case.status': ['closed', 'reopened'] };
 
+// A line also says who wrote a record and when, so it is hidden with the fields that say so.
+const whoAndWhen = {
+  entry: ['authorId', 'createdAt', 'finalizedAt'],
+  goal: ['createdAt'],
+  action: ['createdAt', 'done'],
+  rating: ['authorId', 'at'],
+  review: ['authorId'],
+  contact: ['updatedBy', 'updatedAt'],
+  booking: ['userId'],
+  timeRecord: ['userId', 'caseId'],
+  proof: ['confirmedBy', 'signedAt'],
+  file: ['uploadedBy', 'at'],
+};
+
+const seesLinesOf = (rights, entity) => can(rights, entity) && (whoAndWhen[entity.name] ?? []).every((key) => canRead(rights, entity, key));
+
 const readableBy = ({ rights }) => {
-  const entities = Object.keys(entitiesWithRights).filter((name) => !can(rights, entitiesWithRights[name]));
+  const entities = Object.keys(entitiesWithRights).filter((name) => !seesLinesOf(rights, entitiesWithRights[name]));
   const actions = Object.entries(actionsByRight).flatMap(([right, names]) => (can(rights, right) ? [] : names));
   return allOf(entities.length && sql`entity IS NULL OR entity <> ALL(${entities})`, actions.length && sql`action <> ALL(${actions})`);
 };

@@ -1,5 +1,5 @@
 import { entitiesWithRights } from '../../../common/entities/index.js';
-import { adminRights } from '../../../common/rights.js';
+import { adminRights, can } from '../../../common/rights.js';
 import * as schemas from '../../../common/schemas.js';
 import { roles } from '../access/role.js';
 import { sql } from '../db/sql.js';
@@ -7,19 +7,23 @@ import { badInput, conflict } from '../errors.js';
 import { keepingAnAdministrator } from './administrators.js';
 import { announceRights } from './live/announce.js';
 
+// A field without a right of its own may be listed, but not with a restriction that nothing would enforce.
+const holdsAnyway = (rights, entity, field, level) =>
+  level === 'write' || (level === 'read' && (field.server || !can(rights, field.right ?? entity, 'write')));
+
 // A mistyped key would silently hide nothing, so it is refused.
-const isKnownRight = ([key, level]) => {
+const isKnownRight = (rights, [key, level]) => {
   if (key === 'admin.*' || Object.hasOwn(adminRights, key)) return true;
   const [name, field, ...rest] = key.split('.');
   const entity = Object.hasOwn(entitiesWithRights, name) && entitiesWithRights[name];
   if (!entity || rest.length) return false;
   if (field === '*' || entity.rightFields.includes(field)) return true;
-  if (Object.hasOwn(entity.fields, field)) return level !== 'none';
+  if (Object.hasOwn(entity.fields, field)) return holdsAnyway(rights, entity, entity.fields[field], level);
   return schemas.id.safeParse(field).data === field && Object.values(entity.fields).some(({ perKey }) => perKey);
 };
 
 const checkRights = ({ rights = {} }) => {
-  const unknown = Object.entries(rights).find((right) => !isKnownRight(right));
+  const unknown = Object.entries(rights).find((right) => !isKnownRight(rights, right));
   if (unknown) throw badInput({ rights: `“${unknown[0]}” is not a right that a role can set.` });
 };
 

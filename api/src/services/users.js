@@ -2,7 +2,7 @@ import { same } from '../../../common/same.js';
 import { users } from '../access/user.js';
 import { conflict } from '../errors.js';
 import { User } from '../models/user.js';
-import { keepingAnAdministrator } from './administrators.js';
+import { keepingAnAdministrator, requireRankFor } from './administrators.js';
 import { announceRights } from './live/announce.js';
 import { requireExisting } from './references.js';
 import { emit } from './signals.js';
@@ -25,13 +25,15 @@ const withFirstPassword = (values, passwordHash) => ({
 });
 
 export const addUser = async (viewer, values, passwordHash) => {
-  await check(values);
+  await check(values, values.id);
+  await requireRankFor(viewer, values.roleIds);
   return users.insert(viewer, withFirstPassword(values, passwordHash));
 };
 
 export const changeUser = (viewer, before, values, passwordHash) =>
   keepingAnAdministrator(async () => {
     await check(values, before.id);
+    await requireRankFor(viewer, [...before.roleIds, ...(values.roleIds ?? [])]);
     const row = await users.update(viewer, before, withFirstPassword(values, passwordHash));
     if (!same(row.roleIds, before.roleIds)) await announceRights([row.id]);
     if (passwordHash || !row.active) await endSignInsOf(row.id);

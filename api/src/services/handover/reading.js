@@ -7,17 +7,22 @@ import { announce } from '../live/announce.js';
 import { logOpened } from '../log.js';
 
 const MOST_COUNTED = 100;
+// An item is stamped before it is committed. Bookmarks keep half a minute behind, so that none can appear under one.
+const settledTime = () => Date.now() - 30_000;
+
+const keyOf = ({ kind, id }) => `${kind} ${id}`;
 
 const recordsOf = async (viewer, items) => {
   const records = new Map();
   for (const [kind, { store }] of Object.entries(itemKinds)) {
     const ids = items.filter((item) => item.kind === kind).map(({ id }) => id);
-    for (const record of await store.getMany(viewer, ids)) records.set(record.id, record);
+    for (const record of await store.getMany(viewer, ids)) records.set(keyOf({ kind, id: record.id }), record);
   }
   return records;
 };
 
-const unreadAmong = async (viewer, book, ids) => {
+const unreadAmong = async (viewer, book, items) => {
+  const ids = items.map(({ id }) => id);
   const rows =
     await sql`SELECT id FROM handover_items, ${placesOfBook(viewer, book)} WHERE id = ANY(${ids}) AND ${isInPlace} AND ${isUnread(viewer)}`.all();
   return new Set(rows.map(({ id }) => id));
@@ -36,13 +41,13 @@ export const readBook = async (viewer, { groupId, team, ...paging }) => {
     paging
   );
   const records = await recordsOf(viewer, items);
-  const unread = await unreadAmong(viewer, book, [...records.keys()]);
-  const shown = items.filter(({ id }) => records.has(id));
-  await logOpened(viewer, ...shown.filter(({ kind }) => kind !== 'notice').map(({ id }) => records.get(id).caseId));
+  const shown = items.flatMap((item) => (records.has(keyOf(item)) ? { ...item, record: records.get(keyOf(item)) } : []));
+  const unread = await unreadAmong(viewer, book, shown);
+  await logOpened(viewer, ...shown.filter(({ kind }) => kind !== 'notice').map(({ record }) => record.caseId));
 
-  return new Page(shown, next).map(({ id, kind, at }) => {
+  return new Page(shown, next).map(({ id, kind, at, record }) => {
     const { timeRight } = itemKinds[kind];
-    return { id, itemId: id, kind, at: !timeRight || can(viewer.rights, timeRight) ? at : undefined, read: !unread.has(id), record: records.get(id) };
+    return { id, itemId: id, kind, at: !timeRight || can(viewer.rights, timeRight) ? at : undefined, read: !unread.has(id), record };
   });
 };
 
@@ -75,7 +80,7 @@ export const markRead = async (viewer, itemId) => {
   await moveBookmarks(
     viewer,
     sql`
-      SELECT "placeId", least(item.at, (SELECT min(at) - 1 FROM handover_items WHERE ${isInPlace} AND ${isUnread(viewer)}))
+      SELECT "placeId", least(item.at, ${settledTime()}::bigint, (SELECT min(at) - 1 FROM handover_items WHERE ${isInPlace} AND ${isUnread(viewer)}))
       FROM ${placesOfBook(viewer, {})} JOIN handover_items item USING ("placeId") WHERE item.id = ${itemId}`
   );
   return marker;
@@ -84,6 +89,7 @@ export const markRead = async (viewer, itemId) => {
 /** `upTo` is the time of the newest item on the screen, so that one arriving at this moment stays unread. */
 export const markAllRead = async (viewer, { upTo = Infinity, ...book }) => {
   const until = Math.min(upTo, Date.now());
+  const settled = settledTime();
   // A group's book shows only the notices of the viewer's own place, so that place's bookmark must not move.
   const wholePlaces = book.groupId ? sql`places."placeId" <> ${viewer.id}` : sql`TRUE`;
   // What no bookmark covers gets a marker of its own. So does an appointment, which can also stand in a place outside this book.
@@ -91,7 +97,8 @@ export const markAllRead = async (viewer, { upTo = Infinity, ...book }) => {
     viewer,
     sql`
       SELECT id FROM ${placesOfBook(viewer, book)}, handover_items
-      WHERE ${isInPlace} AND (kind = 'appointment' OR NOT ${wholePlaces}) AND at <= ${until} AND ${isUnread(viewer)}`
+      WHERE ${isInPlace} AND at <= ${until} AND ${isUnread(viewer)}
+        AND (kind = 'appointment' OR NOT ${wholePlaces} OR at > ${settled})`
   );
-  await moveBookmarks(viewer, sql`SELECT "placeId", ${until}::bigint FROM ${placesOfBook(viewer, book)} WHERE ${wholePlaces}`);
+  await moveBookmarks(viewer, sql`SELECT "placeId", ${Math.min(until, settled)}::bigint FROM ${placesOfBook(viewer, book)} WHERE ${wholePlaces}`);
 };
