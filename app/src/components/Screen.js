@@ -5,13 +5,15 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import colors from '../utils/colors';
-import { radius, READABLE_WIDTH, useIsWide } from '../utils/theme';
+import { READABLE_WIDTH, useIsWide } from '../utils/theme';
 import AddButton from './AddButton';
 import Button from './Button';
 import Column from './Column';
+import Footer from './Footer';
 import OfflineBanner from './OfflineBanner';
 import Row from './Row';
 import Scroller from './Scroller';
+import Sheet from './Sheet';
 import Text from './Text';
 import { useContentStyle, useGutter } from './useContentStyle';
 
@@ -60,7 +62,7 @@ const Screen = ({ overline, title, subtitle, actions, header, closes, add, foote
         {header}
       </Column>
 
-      <Sheet>
+      <Sheet style={{ flex: 1, overflow: 'hidden' }}>
         <OfflineBanner style={{ marginHorizontal: gutter, marginTop: 12 }} />
         {scroll ? (
           <Scroller
@@ -89,20 +91,6 @@ const Screen = ({ overline, title, subtitle, actions, header, closes, add, foote
 const Frame = styled(KeyboardAvoidingView)`
   flex: 1;
   background-color: ${colors.header};
-`;
-
-const Sheet = styled.View`
-  flex: 1;
-  overflow: hidden;
-  background-color: ${colors.sheet};
-  border-top-left-radius: ${radius.card}px;
-  border-top-right-radius: ${radius.card}px;
-`;
-
-const Footer = styled.View`
-  background-color: ${colors.sheet};
-  border-top-width: 1px;
-  border-top-color: ${colors.line};
 `;
 
 export default Screen;

@@ -1,5 +1,4 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { View } from 'react-native';
 import styled from 'styled-components/native';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
@@ -29,7 +28,9 @@ const BottomTabs = (props) => {
             <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ fontSize: 11 }}>
               {name}
             </Text>
-            <View style={{ position: 'absolute', top: 2, left: '56%' }}>{name === 'More' ? <TabBadge name="Handover" /> : null}</View>
+            <Corner>
+              <TabBadge name={name} />
+            </Corner>
           </Tab>
         );
       })}
@@ -49,6 +50,13 @@ const Tab = styled(Touchable)`
   align-items: center;
   gap: 2px;
   padding: 8px 0 9px;
+`;
+
+const Corner = styled.View`
+  position: absolute;
+  top: -1px;
+  left: 50%;
+  transform: scale(0.8);
 `;
 
 export default BottomTabs;
