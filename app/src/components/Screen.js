@@ -17,6 +17,8 @@ import Sheet from './Sheet';
 import Text from './Text';
 import { useContentStyle, useGutter } from './useContentStyle';
 
+const LONGEST_LARGE_TITLE = 26;
+
 /**
  * The frame of every screen: a green header over a white sheet.
  *   overline, title, subtitle, actions, header   the header, from top to bottom; `header` is for tabs, a search field or a warning
@@ -32,6 +34,7 @@ const Screen = ({ overline, title, subtitle, actions, header, closes, add, foote
   const [hasBack] = useState(() => navigation.getState().routes[0].key !== key);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isCramped = !isWide && title?.length > LONGEST_LARGE_TITLE;
   const gutter = useGutter();
   const contentStyle = useContentStyle(maxWidth);
 
@@ -51,7 +54,7 @@ const Screen = ({ overline, title, subtitle, actions, header, closes, add, foote
           ) : null}
           <Column grow gap={2}>
             {overline ? <Text variant="small" color="onHeaderMuted" children={overline} /> : null}
-            <Text variant="title" color="onHeader" role="heading" aria-level={1} numberOfLines={2}>
+            <Text variant={isCramped ? 'heading' : 'title'} color="onHeader" role="heading" aria-level={1} numberOfLines={isCramped ? 3 : 2}>
               {title}
             </Text>
             {subtitle ? <Text variant="small" color="onHeaderMuted" numberOfLines={3} children={subtitle} /> : null}

@@ -9,7 +9,7 @@ const Text = ({ variant = 'body', color = variant === 'small' ? 'muted' : 'text'
 
 // A style sheet and not a styled component: a screen draws hundreds of these.
 const styles = StyleSheet.create({
-  base: { fontFamily, flexShrink: 1 },
+  base: { fontFamily, flexShrink: 1, maxWidth: '100%' },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.3 },
   heading: { fontSize: 19, lineHeight: 26, fontWeight: '700' },
   large: { fontSize: 17, lineHeight: 25 },

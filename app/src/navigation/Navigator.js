@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { catchUp } from '../queries/refresh';
 import colors from '../utils/colors';
 import { useIsWide } from '../utils/theme';
 import BottomTabs from './BottomTabs';
@@ -39,7 +40,14 @@ const Navigator = ({ opening }) => {
   const [initialState] = useState(() => opening && stateShowing(opening));
   return (
     // The title stays as it is: a browser keeps titles in its history.
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} initialState={initialState} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      onStateChange={catchUp}
+      documentTitle={{ enabled: false }}
+    >
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}

@@ -1,13 +1,15 @@
+import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useContext } from 'react';
 import { limits } from '../../../common/limits.js';
 import { api } from '../services/api';
 
 export const isRefusal = (error) => error?.status === 403 || error?.status === 404;
 
 // Options: `events` that refetch it, narrowed to `caseId`; `keepPrevious` shows the last answer while the parameters change; `enabled`.
-const queryOptions = (kind, path, params, { events = [], caseId = params?.caseId, keepPrevious, ...options } = {}) => ({
+const useQueryOptions = (kind, path, params, { events = [], caseId = params?.caseId, keepPrevious, ...options } = {}) => ({
   queryKey: [path, kind, params],
-  meta: { events, caseId },
+  meta: { events, caseId, screen: useContext(NavigationContext) },
   placeholderData: keepPrevious ? keepPreviousData : undefined,
   ...options,
 });
@@ -23,14 +25,14 @@ const resultOf = ({ data, error, refetch }) => ({ data: isRefusal(error) ? undef
 
 /** One answer of the API. */
 export const useData = (path, params, options) =>
-  resultOf(useQuery({ ...queryOptions('data', path, params, options), queryFn: forgettingIfRefused(() => api.get(path, params)) }));
+  resultOf(useQuery({ ...useQueryOptions('data', path, params, options), queryFn: forgettingIfRefused(() => api.get(path, params)) }));
 
 const rowsOf = ({ pages }) => pages.flatMap((page) => page.data);
 
 /** A list that grows page by page: `data` is the rows so far. */
 export const usePages = (path, params, options) => {
   const query = useInfiniteQuery({
-    ...queryOptions('pages', path, params, options),
+    ...useQueryOptions('pages', path, params, options),
     queryFn: forgettingIfRefused(({ pageParam }) => api.page(path, { ...params, cursor: pageParam })),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.next,
@@ -40,11 +42,11 @@ export const usePages = (path, params, options) => {
   return { ...resultOf(query), hasMore: hasNextPage, loadMore: () => hasNextPage && fetchNextPage({ cancelRefetch: false }) };
 };
 
-export const fetchAllRows = async (path, params, cursor) => {
+const fetchAllRows = async (path, params, cursor) => {
   const { data, next } = await api.page(path, { ...params, limit: limits.pageRows, cursor });
   return next ? [...data, ...(await fetchAllRows(path, params, next))] : data;
 };
 
 /** Every row of a list that is short by its nature. */
 export const useAllRows = (path, params, options) =>
-  resultOf(useQuery({ ...queryOptions('all', path, params, options), queryFn: forgettingIfRefused(() => fetchAllRows(path, params)) }));
+  resultOf(useQuery({ ...useQueryOptions('all', path, params, options), queryFn: forgettingIfRefused(() => fetchAllRows(path, params)) }));

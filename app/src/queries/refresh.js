@@ -15,21 +15,32 @@ const refetch = async (queryClient, query) => {
   await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
 };
 
-const refetchWhere = (predicate) => {
-  const { queryClient } = signInState.get();
-  const queries = queryClient?.getQueryCache().findAll({ predicate }) ?? [];
-  return Promise.all(queries.map((query) => refetch(queryClient, query)));
+const queriesWhere = (predicate) => signInState.get().queryClient?.getQueryCache().findAll({ predicate }) ?? [];
+
+const refetchAll = (queries) => Promise.all(queries.map((query) => refetch(signInState.get().queryClient, query)));
+
+const isCovered = ({ observers }) => observers.length > 0 && observers.every(({ options }) => options.meta?.screen?.isFocused() === false);
+
+const putOff = new WeakSet();
+
+/** Refetches the queries that name this event, unless they are about another case. Those of covered screens wait for `catchUp`. */
+export const refresh = ({ event, caseId }) => {
+  const concerned = queriesWhere(({ meta }) => Boolean(meta?.events?.includes(event)) && (!caseId || !meta.caseId || meta.caseId === caseId));
+  for (const query of concerned.filter(isCovered)) {
+    putOff.add(query);
+    query.invalidate();
+  }
+  return refetchAll(concerned.filter((query) => !isCovered(query)));
 };
 
-/** Refetches the queries that name this event, unless they are about another case. */
-export const refresh = ({ event, caseId }) =>
-  refetchWhere(({ meta }) => Boolean(meta?.events?.includes(event)) && (!caseId || !meta.caseId || meta.caseId === caseId));
+/** For when another screen has come to the front. */
+export const catchUp = () => refetchAll(queriesWhere((query) => !isCovered(query) && putOff.delete(query)));
 
 const refreshEverything = () => {
   // What is not on a screen is dropped, so that it cannot be shown again to someone who has lost the right to it.
   signInState.get().queryClient?.removeQueries({ predicate: (query) => query.meta && !query.getObserversCount() });
   reloadMe();
-  return refetchWhere(({ meta }) => Boolean(meta));
+  return refetchAll(queriesWhere(({ meta }) => Boolean(meta)));
 };
 
 export const refreshOnLiveEvents = () =>

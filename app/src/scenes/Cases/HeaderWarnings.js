@@ -3,15 +3,16 @@ import { countOf } from '../../../../common/text.js';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 
-const MOST_SHOWN = 2;
+const ROOM_IN_CHARACTERS = 100;
 
 /** The first warnings, which leave room for the file on a small screen. Catch up has them all. */
 const HeaderWarnings = ({ theCase: { id: caseId, warnings = [] } }) => {
   const navigation = useNavigation();
-  const more = warnings.length - MOST_SHOWN;
+  const shown = warnings.slice(0, warnings.slice(0, 2).join('').length > ROOM_IN_CHARACTERS ? 1 : 2);
+  const more = warnings.length - shown.length;
   return (
     <>
-      {warnings.slice(0, MOST_SHOWN).map((warning, index) => (
+      {shown.map((warning, index) => (
         <Banner key={index} role="note" aria-label="Warning" message={warning} style={{ maxWidth: '100%' }} />
       ))}
       {more > 0 ? (
