@@ -35,6 +35,15 @@ describe('users', () => {
     expect(await staying.get(`/entries/${entry.id}`)).toMatchObject({ authorName: leaving.name });
   });
 
+  test("a user's open app hears of their new e-mail address", async () => {
+    const worker = await org.addWorker();
+    const live = await listenAs(org.server, worker);
+    await change(`/users/${worker.id}`, { email: 'married@example.org' });
+    await live.waitFor('rights.changed');
+    expect((await worker.get('/me')).email).toBe('married@example.org');
+    live.close();
+  });
+
   test('a password reset by an administrator signs the user out and must be changed', async () => {
     const worker = await org.addWorker();
     await change(`/users/${worker.id}`, { password: 'told in person' });
@@ -115,6 +124,13 @@ test("the organisation's settings reach everyone, and an unknown country is refu
 });
 
 describe('the log', () => {
+  test('names the role or the group that was changed', async () => {
+    const auditor = await org.addWorker({ name: 'Audrey', rights: { 'admin.log': 'read' } });
+    await org.addGroup([], [], { name: 'Linden House' });
+    const names = (await auditor.get('/admin/log?action=created&limit=3')).map(({ recordName }) => recordName);
+    expect(names).toEqual(['Linden House', 'Audrey', 'For Audrey']);
+  });
+
   test('does not tell a reader the author or the time that their role hides', async () => {
     const author = await org.addWorker();
     const readers = [await org.addWorker({ rights: { 'entry.authorId': 'none' } }), await org.addWorker({ rights: { 'entry.finalizedAt': 'none' } })];

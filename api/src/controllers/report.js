@@ -1,4 +1,4 @@
-import { periodForm } from '../../../common/hoursReport.js';
+import { periodForm } from '../../../common/periodForm.js';
 import { route } from '../middleware/route.js';
 import { hoursReport } from '../services/hoursReport.js';
 

@@ -42,7 +42,11 @@ export const readLog = (viewer, query) => {
     {
       select: sql`
         SELECT id, at, action, entity, "recordId", "userId", ${userName(sql`log."userId"`)} AS "userName", "caseId", ${clientName(viewer)} AS "clientName",
-          CASE WHEN entity = 'user' THEN ${userName(sql`log."recordId"`)} END AS "recordName"
+          CASE entity
+            WHEN 'user' THEN ${userName(sql`log."recordId"`)}
+            WHEN 'role' THEN (SELECT name FROM roles WHERE roles.id = log."recordId")
+            WHEN 'group' THEN (SELECT name FROM groups WHERE groups.id = log."recordId")
+          END AS "recordName"
         FROM log`,
       where: allOf(
         !can(viewer.rights, 'admin.log') && readableBy(viewer),

@@ -35,7 +35,8 @@ export const changeUser = (viewer, before, values, passwordHash) =>
     await check(values, before.id);
     await requireRankFor(viewer, [...before.roleIds, ...(values.roleIds ?? [])]);
     const row = await users.update(viewer, before, withFirstPassword(values, passwordHash));
-    if (!same(row.roleIds, before.roleIds)) await announceRights([row.id]);
+    // The lock screen signs in with the address that the app knows, so the app must hear of a new one.
+    if (['roleIds', 'name', 'email'].some((key) => !same(row[key], before[key]))) await announceRights([row.id]);
     if (passwordHash || !row.active) await endSignInsOf(row.id);
     if (before.active && !row.active) await emit('user.deactivated', { viewer, row });
     return row;

@@ -1,5 +1,7 @@
 import Card from '../../components/Card';
 import Column from '../../components/Column';
+import Row from '../../components/Row';
+import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { levelsIn, useRightSubjects } from './rightSubjects';
 
@@ -24,9 +26,13 @@ const RightsSummary = ({ rights }) => {
       {Object.entries(headings).map(([level, heading]) => {
         const mentions = subjects.map((subject) => mentionAt(level, rights, subject)).filter(Boolean);
         return mentions.length ? (
-          <Column key={level} gap={2} role="group" aria-label={heading}>
+          <Column key={level} gap={6} role="group" aria-label={heading}>
             <Text bold>{heading}</Text>
-            <Text color="muted">{mentions.join(' · ')}</Text>
+            <Row wrap gap={6}>
+              {mentions.map((mention) => (
+                <Tag key={mention} tone={level === 'none' ? 'grey' : 'green'} label={mention} />
+              ))}
+            </Row>
           </Column>
         ) : null;
       })}

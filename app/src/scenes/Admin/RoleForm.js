@@ -5,6 +5,7 @@ import { roles } from '../../queries/roles';
 import { useRights } from '../../services/signInState';
 import DeleteRecordButton from './DeleteRecordButton';
 import RightsGrid from './RightsGrid';
+import StartFromRole from './StartFromRole';
 
 const RoleForm = ({ route }) => {
   const roleId = route.params?.roleId;
@@ -19,6 +20,7 @@ const RoleForm = ({ route }) => {
       readOnly={!mayWrite}
     >
       <Field name="name" autoFocus={!roleId} />
+      {roleId || !mayWrite ? null : <StartFromRole />}
       <Field name="rights" control={RightsGrid} />
       {roleId && mayWrite ? <DeleteRecordButton records={roles} message="A role that someone still has cannot be deleted." /> : null}
     </FormScreen>

@@ -2,6 +2,7 @@ import { mdiFilePdfBox, mdiShareVariantOutline } from '@mdi/js';
 import { useState } from 'react';
 import { exportParts, exportQuery } from '../../../../common/caseExport.js';
 import { entryEntity } from '../../../../common/entities/entries.js';
+import { periodForm } from '../../../../common/periodForm.js';
 import { can } from '../../../../common/rights.js';
 import { validate } from '../../../../common/validation.js';
 import Button from '../../components/Button';
@@ -21,7 +22,6 @@ import ExportedEntry from './ExportedEntry';
 import ExportOptions from './ExportOptions';
 import LeftOutList from './LeftOutList';
 
-const labels = { from: { label: 'First day' }, to: { label: 'Last day' } };
 const NO_ENTRIES = { data: [] };
 
 const CaseExport = ({ route }) => {
@@ -31,7 +31,7 @@ const CaseExport = ({ route }) => {
   const [leaveOutParts, setLeaveOutParts] = useState([]);
   const [leaveOutEntryIds, setLeaveOutEntryIds] = useState([]);
 
-  const { problems } = validate(exportQuery, choice, labels);
+  const { problems } = validate(exportQuery, choice, periodForm.fields);
   const isChecking = choice.audience === 'client' && !problems;
   const { leftOut, entries } = useClientCopy(caseId, { from: choice.from, to: choice.to }, isChecking);
   const listsEntries = can(useRights(), entryEntity) && isChecking && Boolean(leftOut.data);

@@ -1,9 +1,9 @@
 import { audiences } from '../../../../common/caseExport.js';
 import { can } from '../../../../common/rights.js';
+import PeriodInputs from '../../components/inputs/PeriodInputs';
 import PillTabs from '../../components/PillTabs';
 import Text from '../../components/Text';
 import { useRights } from '../../services/signInState';
-import PeriodInputs from './PeriodInputs';
 
 const audienceOptions = Object.entries(audiences).map(([value, label]) => ({ value, label }));
 

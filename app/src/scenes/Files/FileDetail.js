@@ -31,7 +31,7 @@ const FileDetail = ({ navigation, route }) => {
   );
 
   return (
-    <Screen overline={placeOf(query.data ?? {})} title={nameOf(query.data ?? {})}>
+    <Screen title={nameOf(query.data ?? {})} subtitle={placeOf(query.data ?? {})}>
       <Loaded query={query}>{(file) => (file.removed ? <Empty icon={iconOf(file)} message={describeRemoval(file)} /> : showFile(file))}</Loaded>
     </Screen>
   );

@@ -1,5 +1,5 @@
+import CountTag from '../../components/CountTag';
 import { useUnreadCount } from '../../queries/handover';
-import CountTag from './CountTag';
 
 const UnreadBadge = () => <CountTag count={useUnreadCount()} />;
 

@@ -49,11 +49,12 @@ const Home = () => {
             <FirstSteps />
             <AppointmentsOnHome />
             <Waiting />
-            <GoalsOnHome />
+            {hasTwoColumns ? <GoalsOnHome /> : null}
           </Column>
           <Column gap={16} grow={hasTwoColumns}>
             <CasesOnHome />
             <GroupsOnHome />
+            {hasTwoColumns ? null : <GoalsOnHome />}
             {isWide ? null : <Section title="Go to" children={<OtherTabs />} />}
           </Column>
         </Columns>

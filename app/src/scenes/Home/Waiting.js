@@ -1,6 +1,7 @@
 import { mdiBackupRestore, mdiBookOpenOutline, mdiCheckDecagramOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
+import CountTag from '../../components/CountTag';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import { useNightlyBackupFails } from '../../queries/backups';
@@ -9,7 +10,6 @@ import { useMyDrafts } from '../../queries/entries';
 import { useUnreadCount } from '../../queries/handover';
 import BackupsBadge from '../Backups/BackupsBadge';
 import DraftsOnHome from '../Entries/DraftsOnHome';
-import CountTag from '../Handover/CountTag';
 
 const Waiting = () => {
   const navigation = useNavigation();

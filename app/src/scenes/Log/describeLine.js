@@ -5,7 +5,7 @@ const administered = { caseForm: 'the case fields', organisation: "the organisat
 const withArticle = (noun) => `${/^[aeio]/.test(noun) ? 'an' : 'a'} ${noun}`;
 
 const objectOf = ({ entity, recordName, caseId }) => {
-  if (recordName) return `the account of ${recordName}`;
+  if (recordName) return entity === 'user' ? `the account of ${recordName}` : `the ${entity} ${recordName}`;
   if (!entity) return caseId ? 'the case' : '';
   const label = entitiesWithRights[entity]?.label ?? entity.replace(/[A-Z]/g, ' $&');
   return administered[entity] ?? withArticle(label.toLowerCase());

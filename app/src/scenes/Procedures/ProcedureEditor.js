@@ -24,7 +24,7 @@ const ProcedureEditor = ({ route }) => {
         before={
           <>
             <Field name="name" autoFocus={!procedureId} />
-            <Field name="description" style={{ minHeight: 72 }} />
+            <Field name="description" />
           </>
         }
         after={

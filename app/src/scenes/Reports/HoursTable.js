@@ -5,6 +5,7 @@ import Text from '../../components/Text';
 import colors from '../../utils/colors';
 
 const CASES_AT_ONCE = 30;
+const ONE_LINE_FROM = 380;
 const ROOMY_FROM = 600;
 
 const asClock = (minutes) => `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
@@ -12,11 +13,13 @@ const asClock = (minutes) => `${Math.floor(minutes / 60)}:${String(minutes % 60)
 /** The total, then each case with its categories below it. */
 const HoursTable = ({ report: { measures, total, cases } }) => {
   const [shown, setShown] = useState(CASES_AT_ONCE);
-  const width = useWindowDimensions().width >= ROOMY_FROM ? 130 : 66;
+  const windowWidth = useWindowDimensions().width;
+  const width = windowWidth >= ROOMY_FROM ? 130 : 70;
+  const nameStyle = windowWidth >= ONE_LINE_FROM ? styles.name : styles.nameAbove;
 
   const line = (key, name, sums, look) => (
     <View key={key} role="row" style={[styles.line, look]}>
-      <Text role="rowheader" bold={Boolean(look)} variant={look ? 'body' : 'small'} color="text" style={styles.name}>
+      <Text role="rowheader" bold={Boolean(look)} variant={look ? 'body' : 'small'} color="text" style={nameStyle}>
         {name}
       </Text>
       {measures.map((measure) => (
@@ -31,7 +34,7 @@ const HoursTable = ({ report: { measures, total, cases } }) => {
     <>
       <View role="table" aria-label="Hours and minutes by case and category">
         <View role="row" style={[styles.line, { alignItems: 'flex-end' }]}>
-          <Text role="columnheader" variant="tiny" color="muted" style={styles.name}>
+          <Text role="columnheader" variant="tiny" color="muted" style={nameStyle}>
             Case and category
           </Text>
           {measures.map(({ key, label }) => (
@@ -56,10 +59,11 @@ const HoursTable = ({ report: { measures, total, cases } }) => {
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', paddingHorizontal: 8, paddingVertical: 4 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'baseline', paddingHorizontal: 8, paddingVertical: 4 },
   total: { paddingVertical: 8, borderRadius: 8, backgroundColor: colors.tint },
   case: { marginTop: 8, paddingTop: 10, borderTopWidth: 1, borderColor: colors.line },
   name: { flex: 1 },
+  nameAbove: { width: '100%' },
   figure: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
 

@@ -1,7 +1,7 @@
-import { periodForm } from '../../../../common/hoursReport.js';
-import CalendarInput from '../../components/inputs/CalendarInput';
-import Labelled from '../../components/inputs/Labelled';
-import Row from '../../components/Row';
+import { periodForm } from '../../../../common/periodForm.js';
+import CalendarInput from './CalendarInput';
+import Labelled from './Labelled';
+import Row from '../Row';
 
 /** The days `from` and `to`, side by side. `onChange` gets the one that changed. */
 const PeriodInputs = ({ period, problems = {}, onChange, clearable }) => (
