@@ -2,6 +2,8 @@ process.env.TZ = 'America/New_York';
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest would leave one core unused, which is half of a small machine.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 6),
   projects: [
     {
       displayName: 'api',

@@ -1,4 +1,5 @@
 import which from 'which';
+import { removeAbandonedFolders } from '../api/test/support/temporaryFolder.js';
 import { findBrowser } from './findBrowser.js';
 import { run } from './run.js';
 
@@ -11,6 +12,8 @@ if (!findBrowser()) {
       : 'npx playwright install chromium'
   );
 }
+
+removeAbandonedFolders();
 
 run('npx eslint --ext .js,.cjs,.mjs --max-warnings 0 .');
 run('npx prettier --check .');

@@ -11,7 +11,7 @@ import { uploadForm } from './support/upload.js';
 
 jest.setTimeout(180_000);
 
-const { newFolder, newSettings, start, launch, run } = useInstallations();
+const { newFolder, newSettings, preparedSettings, start, launch, run } = useInstallations();
 
 const AWKWARD_TEXT = 'Line one\r\n\tA & B <3 \\N "quoted" $1 \\u0041 {a,b} 🧡 مرحبا\n\n';
 const scan = randomBytes(300_000);
@@ -34,7 +34,7 @@ const rewritten = async (change) => {
 };
 
 beforeAll(async () => {
-  settings = await newSettings();
+  settings = await preparedSettings();
   org = await setUpOrganisation(await start(settings));
   worker = await org.addWorker();
   caseId = (await org.addCase([worker], { birthDate: '2011-03-01' })).id;

@@ -10,7 +10,7 @@ import { eventually, listenAs } from './support/live.js';
 import { setUpOrganisation } from './support/organisation.js';
 import { uploadForm } from './support/upload.js';
 
-const { newSettings, start, run } = useInstallations();
+const { preparedSettings, start, run } = useInstallations();
 const laterRelease = path.resolve('api/test/support/migrateProcess.js');
 
 let settings;
@@ -36,7 +36,7 @@ const beginUpload = async () => {
 };
 
 beforeAll(async () => {
-  settings = await newSettings();
+  settings = await preparedSettings();
   server = await start(settings);
   const org = await setUpOrganisation(server);
   signedIn = await org.addWorker();

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { apiClient } from '../../src/utils/apiClient.js';
-import { emptyDatabase, startServer, temporaryFolder } from './server.js';
+import { preparedDatabase } from './preparedDatabase.js';
+import { emptyDatabase, QUICK_START, startServer, temporaryFolder } from './server.js';
 
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -29,15 +30,25 @@ export const useInstallations = () => {
     DATABASE_URL: embedded ? '' : await emptyDatabase(),
   });
 
+  /** The same, but an embedded database is there already and migrated, for a test that is not about the first start. */
+  const preparedSettings = async () => {
+    const settings = await newSettings();
+    if (!onPostgres) fs.cpSync((await preparedDatabase()).folder, path.join(settings.DATA_DIR, 'database'), { recursive: true });
+    return settings;
+  };
+
   const start = async (settings) => {
-    const server = await startServer(settings);
+    const server = await startServer(settings, { execArgv: QUICK_START });
     stops.push(server.stop);
     return server;
   };
 
   /** Starts the command line, or another script, outside the checkout. */
   const launch = (parameters, settings, script = COMMAND) => {
-    const child = spawn(process.execPath, [script, ...parameters], { cwd: root, env: { ...process.env, PORT: '0', BACKUP_KEEP: '0', ...settings } });
+    const child = spawn(process.execPath, [...QUICK_START, script, ...parameters], {
+      cwd: root,
+      env: { ...process.env, PORT: '0', BACKUP_KEEP: '0', ...settings },
+    });
     const printed = { stdout: '', stderr: '' };
     for (const name in printed) child[name].on('data', (text) => (printed[name] += text));
     const finished = once(child, 'close').then(([code, signal]) => ({ code, signal, ...printed }));
@@ -49,7 +60,7 @@ export const useInstallations = () => {
     return { printed, finished, stop };
   };
 
-  return { newFolder, newSettings, start, launch, run: (...all) => launch(...all).finished };
+  return { newFolder, newSettings, preparedSettings, start, launch, run: (...all) => launch(...all).finished };
 };
 
 /** The same sign-in, calling another server process. */

@@ -2,13 +2,16 @@ import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import pg from 'pg';
+import { preparedDatabase } from './preparedDatabase.js';
+import { temporaryFolder } from './temporaryFolder.js';
 
 export const SETUP_CODE = 'code-for-tests';
 
-export const temporaryFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), 'social-work-test-'));
+export { temporaryFolder };
+
+/** For a short-lived process: optimising the embedded database's WebAssembly would cost more time than it saves. */
+export const QUICK_START = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
 
 /** An empty database: in memory, or a new one on the PostgreSQL server in TEST_DATABASE_URL. */
 export const emptyDatabase = async () => {
@@ -26,6 +29,7 @@ export const emptyDatabase = async () => {
  * `{ DATABASE_URL: '', DATA_DIR }` gives the embedded database on disk.
  */
 export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
+  const isThrowaway = !settings.DATA_DIR;
   const dataDir = settings.DATA_DIR ?? temporaryFolder();
   const databaseUrl = settings.DATABASE_URL ?? (await emptyDatabase());
   const env = {
@@ -37,14 +41,23 @@ export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
     BACKUP_KEEP: '0',
     DATA_DIR: dataDir,
     DATABASE_URL: databaseUrl,
+    PREPARED_DUMP: databaseUrl === 'memory://' ? (await preparedDatabase()).dump : '',
   };
-  const child = fork(path.resolve('api/test/support/serverProcess.js'), { env: { ...env, ...settings }, execArgv, silent: true });
+  const child = fork('api/test/support/serverProcess.js', {
+    env: { ...env, ...settings },
+    execArgv: isThrowaway ? [...QUICK_START, '--import', './api/test/support/shortcuts.js', ...execArgv] : execArgv,
+    silent: true,
+  });
 
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const exited = once(child, 'close');
   const stopped = exited.then(([code, signal]) => Promise.reject(new Error(`The server stopped with ${signal ?? code}: ${output}`)));
   const [{ url }] = await Promise.race([once(child, 'message'), stopped]);
+
+  // Otherwise all that the tests would show of it is "fetch failed".
+  let isStopping = false;
+  stopped.catch(({ message }) => isThrowaway && !isStopping && console.error(message));
 
   const waiting = new Map();
   child.on('message', ({ id, result, error }) => (error ? waiting.get(id).reject(new Error(error)) : waiting.get(id).resolve(result)));
@@ -77,9 +90,10 @@ export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
     disk: ask('disk'),
     memory: ask('memory'),
     stop: async (signal = 'SIGKILL') => {
+      isStopping = true;
       child.kill(signal);
       await exited;
-      if (!settings.DATA_DIR) fs.rmSync(dataDir, { recursive: true, force: true });
+      if (isThrowaway) fs.rmSync(dataDir, { recursive: true, force: true });
     },
   };
 };
