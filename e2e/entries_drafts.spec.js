@@ -70,3 +70,17 @@ test('at half past midnight in Berlin a new entry is filed under the new day', a
   await expect(cardWith(page, 'Night shift.')).toContainText('00:30');
   await expect(screenOf(page).getByRole('heading', { name: 'Today' })).toBeVisible();
 });
+
+test('an entry opened from an appointment starts with its time and colleagues, and is no draft while untouched', async ({ org, device }) => {
+  const [anna, ben] = [await org.addWorker(), await org.addWorker({ name: 'Ben Okafor' })];
+  const { id: caseId } = await org.addCase([anna, ben]);
+  const { id: categoryId } = await org.admin.post('/time-categories', { name: `Visits of ${anna.id}` });
+  const [start, end] = ['09:15', '10:00'].map((time) => Date.parse(`2024-03-04T${time}+01:00`));
+  const { id } = await anna.post('/appointments', { title: 'Visit', start, end, categoryId, participantUserIds: [anna.id, ben.id] });
+  const page = await device(anna, `/write?caseId=${caseId}&appointmentId=${id}`);
+
+  await expect(screenOf(page)).toContainText(/Nothing to save yet.*4 Mar 2024, 09:15.*ParticipantsBen Okafor/);
+  await button(page, 'Save draft').click();
+  await expect(textInput(page)).toBeHidden();
+  expect(await draftTextsOf(anna)).toEqual([]);
+});

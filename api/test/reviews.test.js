@@ -127,7 +127,9 @@ test('what came with an entry that is entered in error is withheld with it, and 
   expect(new Set((await textOf(review)).match(fromTheVisit)).size).toBe(2);
 
   await anna.post('/entries', { amendsId: visit.id, type: 'daily', text: 'Wrong client.', state: 'final', enteredInError: true });
-  expect(await textOf(review)).not.toMatch(fromTheVisit);
+  const text = await textOf(review);
+  expect(text).not.toMatch(fromTheVisit);
+  expect(text).toContain('Withheld: 1 entry, 1 rating, 1 agreement.');
   expect(await anna.get(`/actions?caseId=${caseId}`)).toEqual([]);
 });
 

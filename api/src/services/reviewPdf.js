@@ -24,17 +24,20 @@ const readListedEntries = async (viewer, listed) => {
   return { shown, withheldCount: listed.length - shown.length };
 };
 
-const withheldNotice = (count) =>
-  count > 0 &&
-  box([paragraph(`Withheld: ${countOf(count, 'entry', 'entries')} since marked “entered in error” or “not for the client's copy”.`)], {
-    tone: 'warning',
-  });
+/** Two prints of one finished report never differ without saying so. */
+const withheldNotice = ({ entries, ratings, actions }) => {
+  const parts = [entries && countOf(entries, 'entry', 'entries'), ratings && countOf(ratings, 'rating'), actions && countOf(actions, 'agreement')];
+  const what = parts.filter(Boolean).join(', ');
+  const why = "An entry has since been marked “entered in error” or “not for the client's copy”.";
+  return box(what && paragraph(`Withheld: ${what}. ${why}`), { tone: 'warning' });
+};
 
 /** A report as this reader may see it, for sendPdf. */
 export const reviewDocument = async (viewer, row) => {
   const review = reviews.present(viewer, row);
   const content = await contentOf(viewer, row);
   const client = redact(viewer.rights, caseEntity, content.client);
+  const asFiled = presentGoalFile(viewer, content);
   const file = presentGoalFile(viewer, await withoutLeftOut(content, { forClient: true }));
   const mayKnowOf = ({ isUnpicked }) => (isUnpicked ? canRead(viewer.rights, entryEntity, 'writtenTogether') : review.entryIds);
   const { shown, withheldCount } = await readListedEntries(viewer, can(viewer.rights, entryEntity) ? content.entries.filter(mayKnowOf) : []);
@@ -62,7 +65,11 @@ export const reviewDocument = async (viewer, row) => {
         ['Finished', whenOf(review.finalizedAt, viewer)],
         ['Next review', review.nextReviewDate && formatDate(review.nextReviewDate)],
       ]),
-      withheldNotice(withheldCount),
+      withheldNotice({
+        entries: withheldCount,
+        ratings: asFiled.ratings.length - file.ratings.length,
+        actions: asFiled.actions.length - file.actions.length,
+      }),
       titled(
         'Goals',
         goalFileBlocks(viewer, file, (goal) => titled('Entries', [entriesUnder(goal), pointersFrom(goal)], { level: 3 }))

@@ -8,6 +8,7 @@ import { sql } from '../db/sql.js';
 import { badInput, conflict } from '../errors.js';
 import { dateIn } from '../utils/zonedTime.js';
 import { instantsOf, readGoalFile } from './goalFile.js';
+import { withoutLeftOut } from './leftOut.js';
 import { differences, requireExisting } from './references.js';
 
 const reportable = (caseId) => sql`"caseId" = ${caseId} AND state = 'final' AND "amendsId" IS NULL AND NOT "enteredInError" AND NOT "notForClient"`;
@@ -48,7 +49,8 @@ const gatherContent = async (viewer, review) => {
     FROM entries WHERE (id = ANY(${review.entryIds}) OR "writtenTogether") AND ${reportable(review.caseId)} AND "occurredAt" >= ${from} AND "occurredAt" < ${to}
     ORDER BY "occurredAt", id`.all();
   const client = await sql`SELECT "clientName", "birthDate" FROM cases WHERE id = ${review.caseId}`.first();
-  return { client, entries, authorName: review.authorName ?? viewer.name, ...(await readGoalFile(viewer, review.caseId, period)) };
+  const file = await withoutLeftOut(await readGoalFile(viewer, review.caseId, period), { forClient: true });
+  return { client, entries, authorName: review.authorName ?? viewer.name, ...file };
 };
 
 /** A finished report's content is as it was then; a draft's is as it would be now. */

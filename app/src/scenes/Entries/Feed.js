@@ -2,6 +2,7 @@ import { mdiTextBoxOutline, mdiTextBoxSearchOutline } from '@mdi/js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import AddButton from '../../components/AddButton';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import PagedList from '../../components/PagedList';
@@ -12,7 +13,7 @@ import { useMe } from '../../services/signInState';
 import { useIsWide } from '../../utils/theme';
 import { dateOf, formatDayHeading } from '../../utils/time';
 import { useDebounced } from '../../utils/useDebounced';
-import { canWriteEntries, joinParts } from './describeEntry';
+import { canWriteEntries } from './describeEntry';
 import EntryCard from './EntryCard';
 import { activeFilters } from './feedFilters';
 import FeedTools from './FeedTools';
@@ -21,7 +22,7 @@ import { useRevealSaved } from './revealSaved';
 
 const dayOf = (entry) => (entry?.occurredAt === undefined ? undefined : dateOf(entry.occurredAt));
 
-const describeNews = ({ count }) => count > 0 && `${count > 99 ? 'Over 99' : count} new since you last looked`;
+const describeNews = ({ count }) => `${count > 99 ? 'Over 99' : count} new since you last looked`;
 
 /** A case's or a group's entries by day. `top` goes above the search field, and `tools` beside it. */
 const Feed = ({ file, readOnly, top, tools }) => {
@@ -42,14 +43,21 @@ const Feed = ({ file, readOnly, top, tools }) => {
   const onScrollToIndexFailed = useRevealSaved(list, query.data);
 
   const isNew = (entry) => [entry, ...entry.amendments].some(({ finalizedAt, authorId }) => finalizedAt > news.since && authorId !== me.id);
-  const showOnlyNews = <Button small kind="text" label="Only these" onPress={() => setChosen({ newSince: news.since })} />;
+  const showOnlyNews = (
+    <Button
+      small
+      kind="text"
+      label="Only these"
+      onPress={() => setChosen({ newSince: news.since })}
+      style={{ marginVertical: -7, marginRight: -8 }}
+    />
+  );
 
   const renderRow = (entry, index) => {
     const card = <EntryCard key={entry.id} entry={entry} inFile underDay isNew={news.count > 0 && isNew(entry)} search={search} />;
     const day = dayOf(entry);
-    const notice = index === 0 && !isNarrowed && describeNews(news);
-    const title = joinParts(day !== dayOf(query.data[index - 1]) && formatDayHeading(day), notice);
-    return title ? <Section title={title} action={notice && showOnlyNews} style={index > 0 && { paddingTop: 6 }} children={card} /> : card;
+    const startsDay = day !== dayOf(query.data[index - 1]);
+    return startsDay ? <Section title={formatDayHeading(day)} style={index > 0 && { paddingTop: 6 }} children={card} /> : card;
   };
 
   const mayWrite = canWriteEntries(me.rights) && !readOnly;
@@ -73,6 +81,7 @@ const Feed = ({ file, readOnly, top, tools }) => {
       {top}
       <FeedTools file={file} typed={typed} onType={setTyped} chosen={chosen} onChoose={setChosen} children={tools} />
       {isNarrowed ? null : <FileDrafts file={file} />}
+      {news.count > 0 && !isNarrowed ? <Banner tone="green" message={describeNews(news)} action={showOnlyNews} /> : null}
     </>
   );
   return (

@@ -17,11 +17,9 @@ import { titleOf } from './planning';
 
 const EXCERPT_LENGTH = 160;
 
-const excerptOf = (entry) => shortened(entry.text || entry.clientWords || entry.form?.name || '', EXCERPT_LENGTH);
+const excerptOf = (entry) => shortened(entry.text || entry.form?.name || '', EXCERPT_LENGTH);
 
-const labelOf = ({ occurredAt, authorName, writtenTogether }) =>
-  [occurredAt && formatDate(dateOf(occurredAt)), authorName, writtenTogether && 'Written together, always included'].filter(Boolean).join(' · ') ||
-  'Entry';
+const labelOf = ({ occurredAt, authorName }) => [occurredAt && formatDate(dateOf(occurredAt)), authorName].filter(Boolean).join(' · ') || 'Entry';
 
 const GoalEntries = ({ goal, filter, value, onChange, disabled }) => {
   const query = entries.usePages({ ...finalEntries, ...filter, goalId: goal.id }, { keepPrevious: true });
@@ -30,16 +28,17 @@ const GoalEntries = ({ goal, filter, value, onChange, disabled }) => {
       key={entry.id}
       label={labelOf(entry)}
       detail={excerptOf(entry)}
-      value={entry.writtenTogether || value.includes(entry.id)}
+      value={value.includes(entry.id)}
       onChange={() => onChange(toggled(value, entry.id))}
-      disabled={Boolean(disabled || entry.writtenTogether)}
+      disabled={disabled}
     />
   );
+  const offered = query.data?.filter(({ writtenTogether }) => !writtenTogether);
   return (
     <Card role="group" aria-label={titleOf(goal)} style={{ gap: 2 }}>
       <Text bold>{titleOf(goal)}</Text>
       <Loaded query={query}>
-        {(rows) => (rows.length ? rows.map(renderEntry) : <Text variant="small">No entries to pick in this period.</Text>)}
+        {() => (offered.length ? offered.map(renderEntry) : <Text variant="small">No entries to pick in this period.</Text>)}
       </Loaded>
       {query.hasMore ? <Button small kind="text" label="Show earlier entries" onPress={query.loadMore} /> : null}
     </Card>

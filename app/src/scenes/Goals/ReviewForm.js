@@ -70,7 +70,7 @@ const ReviewForm = ({ start, clientName }) => {
       <Field
         name="entryIds"
         label="Entries to include"
-        hint="Entries marked “not for the client's copy” are never offered."
+        hint="Entries written together are included by themselves. Those marked “not for the client's copy” never are."
         control={ReviewEntries}
         caseId={start.caseId}
         periodFrom={values.periodFrom}

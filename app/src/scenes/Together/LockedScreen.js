@@ -2,9 +2,11 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import Column from '../../components/Column';
+import Footer from '../../components/Footer';
 import Row from '../../components/Row';
+import Sheet from '../../components/Sheet';
 import colors from '../../utils/colors';
-import { radius, READABLE_WIDTH } from '../../utils/theme';
+import { READABLE_WIDTH } from '../../utils/theme';
 import LockedHeader from './LockedHeader';
 import ScrollingPage from './ScrollingPage';
 import { useTextScale } from './textScale';
@@ -49,19 +51,6 @@ const LockedScreen = ({ page, scrollRef, onBack, notice, footer, children, ...he
 const Frame = styled(KeyboardAvoidingView)`
   flex: 1;
   background-color: ${colors.clientHeader};
-`;
-
-const Sheet = styled.View`
-  flex-grow: 1;
-  background-color: ${colors.sheet};
-  border-top-left-radius: ${radius.card}px;
-  border-top-right-radius: ${radius.card}px;
-`;
-
-const Footer = styled.View`
-  background-color: ${colors.sheet};
-  border-top-width: 1px;
-  border-top-color: ${colors.line};
 `;
 
 export default LockedScreen;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { shortened } from '../../../../../common/text.js';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import Screen from '../../../components/Screen';
@@ -21,6 +22,7 @@ import TypeTabs from './TypeTabs';
 const TWO_COLUMNS_FROM = 1100;
 const SIDE_WIDTH = 370;
 const COLUMN_GAP = 32;
+const NAME_BESIDE_STATUS = 24;
 
 const wordingOf = ({ id, amendsId, followsId, groupId }) => {
   if (amendsId) return { title: 'Amendment', placeholder: 'What should be corrected or added?' };
@@ -63,7 +65,7 @@ const EditorScreen = ({ start, fileName, draft, isDone, isAsking, onFinalise }) 
       title={title}
       subtitle={
         <>
-          {fileName} · <SaveStatus draft={draft} />
+          {isWide ? fileName : shortened(fileName, NAME_BESIDE_STATUS)} · <SaveStatus draft={draft} />
         </>
       }
       actions={<EditorActions draft={draft} isDone={isDone} />}
@@ -74,9 +76,9 @@ const EditorScreen = ({ start, fileName, draft, isDone, isAsking, onFinalise }) 
       <View style={{ flexGrow: 1, flexDirection: hasTwoColumns ? 'row' : 'column', rowGap: 14, columnGap: COLUMN_GAP }}>
         <Column gap={14} style={hasTwoColumns ? { flex: 1 } : { flexGrow: 1 }}>
           {hasTwoColumns ? null : quote}
+          {amendsId ? null : <DraftForm draft={draft} />}
           <DraftText draft={draft} placeholder={placeholder} disabled={isAsking} style={{ flexGrow: 1 }} />
           {voice ? <ClientVoice entry={voice} /> : null}
-          {amendsId ? null : <DraftForm draft={draft} />}
           <CaseNotes draft={draft} />
         </Column>
         <Column gap={14} style={hasTwoColumns && { width: SIDE_WIDTH }}>
