@@ -28,6 +28,7 @@ const casesOfBook = (viewer, groupId) => {
 export const placesOfBook = (viewer, { groupId, team }) => {
   const kinds = sql`${readableKinds(viewer)}::text[]`;
   const { timeZone } = viewer.organisation;
+  // OFFSET keeps the planner from working out `readUpTo` again for every item.
   return sql`(
     SELECT joined."placeId", kinds,
       greatest("readUpTo", (extract(epoch FROM date_trunc('day', to_timestamp("joinedAt" / 1000), ${timeZone})) * 1000)::bigint - 1) AS "readUpTo"
@@ -41,12 +42,16 @@ export const placesOfBook = (viewer, { groupId, team }) => {
       SELECT ${viewer.id}::uuid, ${viewer.createdAt}::bigint, ${groupId ? sql`'{notice}'` : kinds}
     ) joined
     LEFT JOIN handover_bookmarks bookmark ON bookmark."userId" = ${viewer.id} AND bookmark."placeId" = joined."placeId"
+    OFFSET 0
   ) places`;
 };
 
 export const isInPlace = sql`handover_items."placeId" = places."placeId" AND kind = ANY(places.kinds)`;
 
-/** For a row of handover_items beside its row of `places`. */
-export const isUnread = (viewer) => sql`
-  handover_items.at > places."readUpTo" AND "byUserId" IS DISTINCT FROM ${viewer.id}
-  AND coalesce((SELECT "readAt" FROM handover_reads WHERE "userId" = ${viewer.id} AND "itemId" = handover_items.id), 0) < handover_items.at`;
+/** For an item beside its row of `places`. */
+export const isPastBookmark = (viewer) => sql`at > places."readUpTo" AND "byUserId" IS DISTINCT FROM ${viewer.id}`;
+
+export const lacksMarker = (viewer, item) =>
+  sql`coalesce((SELECT "readAt" FROM handover_reads WHERE "userId" = ${viewer.id} AND "itemId" = ${item}.id), 0) < ${item}.at`;
+
+export const isUnread = (viewer) => sql`${isPastBookmark(viewer)} AND ${lacksMarker(viewer, sql`handover_items`)}`;

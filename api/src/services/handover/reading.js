@@ -1,5 +1,5 @@
 import { can } from '../../../../common/rights.js';
-import { isInPlace, isUnread, itemKinds, placesOfBook } from '../../access/handover.js';
+import { isInPlace, isPastBookmark, isUnread, itemKinds, lacksMarker, placesOfBook } from '../../access/handover.js';
 import { Page, readPage } from '../../db/paging.js';
 import { sql } from '../../db/sql.js';
 import { notFound } from '../../errors.js';
@@ -21,20 +21,17 @@ const recordsOf = async (viewer, items) => {
   return records;
 };
 
-const unreadAmong = async (viewer, book, items) => {
-  const ids = items.map(({ id }) => id);
-  const rows =
-    await sql`SELECT id FROM handover_items, ${placesOfBook(viewer, book)} WHERE id = ANY(${ids}) AND ${isInPlace} AND ${isUnread(viewer)}`.all();
-  return new Set(rows.map(({ id }) => id));
-};
-
 /** A page of a book, newest first. Each record is read through its own store, so the book can show nothing that its route would not. */
 export const readBook = async (viewer, { groupId, team, ...paging }) => {
   const book = { groupId, team };
   const { data: items, next } = await readPage(
     {
       select: (ending) => sql`
-        SELECT DISTINCT id, item.kind, at FROM ${placesOfBook(viewer, book)}, LATERAL (SELECT id, kind, at FROM handover_items ${ending(isInPlace)}) item`,
+        SELECT id, kind, at, NOT (past AND ${lacksMarker(viewer, sql`items`)}) AS read FROM (
+          SELECT id, item.kind, at, bool_or(${isPastBookmark(viewer)}) AS past
+          FROM ${placesOfBook(viewer, book)}, LATERAL (SELECT id, kind, at, "byUserId" FROM handover_items ${ending(isInPlace)}) item
+          GROUP BY id, item.kind, at
+        ) items`,
       order: { at: sql`at`, id: sql`id` },
       descending: true,
     },
@@ -42,12 +39,11 @@ export const readBook = async (viewer, { groupId, team, ...paging }) => {
   );
   const records = await recordsOf(viewer, items);
   const shown = items.flatMap((item) => (records.has(keyOf(item)) ? { ...item, record: records.get(keyOf(item)) } : []));
-  const unread = await unreadAmong(viewer, book, shown);
   await logOpened(viewer, ...shown.filter(({ kind }) => kind !== 'notice').map(({ record }) => record.caseId));
 
-  return new Page(shown, next).map(({ id, kind, at, record }) => {
+  return new Page(shown, next).map(({ id, kind, at, read, record }) => {
     const { timeRight } = itemKinds[kind];
-    return { id, itemId: id, kind, at: !timeRight || can(viewer.rights, timeRight) ? at : undefined, read: !unread.has(id), record };
+    return { id, itemId: id, kind, at: !timeRight || can(viewer.rights, timeRight) ? at : undefined, read, record };
   });
 };
 
