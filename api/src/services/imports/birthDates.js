@@ -1,43 +1,13 @@
 import { addDays, formatDate } from '../../../../common/dates.js';
-import * as schemas from '../../../../common/schemas.js';
-import { fold } from '../../../../common/text.js';
+import { readingsOfDate } from '../../../../common/writtenDates.js';
 
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const TIME_OF_DAY = /[T\s,]+\d{1,2}:\d\d.*$/;
 
-const monthNames = Array.from({ length: 12 }, (_, month) =>
-  ['en', 'de', 'fr'].map((locale) => fold(new Intl.DateTimeFormat(locale, { month: 'long', timeZone: 'UTC' }).format(Date.UTC(2000, month))))
-);
-const monthNumber = (word) => {
-  const months = monthNames.flatMap((names, index) => (names.some((name) => name.startsWith(word)) ? [index + 1] : []));
-  return word.length >= 3 && months.length === 1 ? months[0] : null;
-};
-
-// Nobody is born in the future, so a year of two digits is the latest one that has begun.
-const fullYear = (year, today) => {
-  if (year.length !== 2) return year;
-  const thisCentury = today.slice(0, 2) + year;
-  return thisCentury <= today.slice(0, 4) ? thisCentury : String(thisCentury - 100);
-};
-
-/** The dates that a cell can mean: `{ certain }`, or `{ dayFirst, monthFirst }` with the separator. One that does not exist is null. */
 const readingsOf = (cell, today, daysLater) => {
-  const dateOf = (year, month, day) =>
-    schemas.date.safeParse(`${fullYear(year, today)}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`).data ?? null;
-  const text = fold(cell.replace(TIME_OF_DAY, ''));
-
-  if (/^\d{5}(\.0+)?$/.test(text)) return { certain: addDays(SPREADSHEET_DAY_ZERO, Number(text) + daysLater) };
-  const yearFirst = text.match(/^(\d{4})[-./ ]+(\d\d?)[-./ ]+(\d\d?)\.?$/) ?? text.match(/^(\d{4})(\d\d)(\d\d)$/);
-  if (yearFirst) return { certain: dateOf(...yearFirst.slice(1)) };
-
-  const [, first, separator, second, year] = text.match(/^(\d\d?)([-./ ]) ?(\d\d?)[-./ ]+(\d\d|\d{4})$/) ?? [];
-  if (year) return { separator, dayFirst: dateOf(year, second, first), monthFirst: dateOf(year, first, second) };
-
-  const month = (text.match(/\p{L}+/gu) ?? []).map(monthNumber).findLast(Boolean);
-  const numbers = text.match(/\d+/g) ?? [];
-  if (!month || numbers.length !== 2) return { certain: null };
-  const [day, namedYear] = numbers[0].length === 4 ? numbers.toReversed() : numbers;
-  return { certain: dateOf(namedYear, month, day) };
+  if (/^\d{5}(\.0+)?$/.test(cell)) return { certain: addDays(SPREADSHEET_DAY_ZERO, Number(cell) + daysLater) };
+  // Nobody is born in the future, so a year of two digits is the latest one that has begun.
+  return readingsOfDate(cell.replace(TIME_OF_DAY, ''), Number(today.slice(0, 4)));
 };
 
 const orders = ['dayFirst', 'monthFirst'];

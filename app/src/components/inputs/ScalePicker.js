@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import colors from '../../utils/colors';
 import { radius, TOUCH_SIZE } from '../../utils/theme';
 import Column from '../Column';
@@ -48,6 +48,9 @@ const ScalePicker = ({ label, value, onChange, lowLabel, highLabel, tone = 'staf
         {rowsOf(columns).map((row) => (
           <Row key={row[0]} gap={GAP}>
             {row.map(renderChoice)}
+            {Array.from({ length: columns - row.length }, (_, index) => (
+              <View key={`gap ${index}`} style={styles.gap} />
+            ))}
           </Row>
         ))}
       </Column>
@@ -62,6 +65,7 @@ const ScalePicker = ({ label, value, onChange, lowLabel, highLabel, tone = 'staf
 };
 
 const styles = StyleSheet.create({
+  gap: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
   choice: { flex: 1, minHeight: 52, paddingVertical: 8, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: radius.input },
 });
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import CalendarProvider from 'react-native-calendars/src/expandableCalendar/Context/Provider';
 import WeekCalendar from 'react-native-calendars/src/expandableCalendar/WeekCalendar';
+import DayButton, { DaysContext } from '../../components/inputs/DayButton';
 import colors from '../../utils/colors';
 import { mondayOf } from '../../utils/spans';
-import DayButton, { DaysContext } from './DayButton';
 
 const theme = { calendarBackground: colors.sheet };
 const weekStyle = { paddingLeft: 0, paddingRight: 0, marginTop: 0, marginBottom: 0 };

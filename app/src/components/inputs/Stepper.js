@@ -1,6 +1,6 @@
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
-import Button from '../../components/Button';
-import Row from '../../components/Row';
+import Button from '../Button';
+import Row from '../Row';
 
 /** Arrows around its child. `onStep` gets -1 or 1. */
 const Stepper = ({ unit, onStep, children }) => (

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { createContext, useContext } from 'react';
 import styled from 'styled-components/native';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
+import Text from '../Text';
+import Touchable from '../Touchable';
 import colors from '../../utils/colors';
 import { radius, TOUCH_SIZE } from '../../utils/theme';
 import { today } from '../../utils/time';

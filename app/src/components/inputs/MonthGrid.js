@@ -1,11 +1,12 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import Calendar from 'react-native-calendars/src/calendar';
-import Column from '../../components/Column';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Column from '../Column';
+import Row from '../Row';
+import Text from '../Text';
 import colors from '../../utils/colors';
 import { datesOfWeek } from '../../utils/spans';
+import { today } from '../../utils/time';
 import DayButton, { DaysContext } from './DayButton';
 import Stepper from './Stepper';
 
@@ -15,7 +16,7 @@ const theme = { calendarBackground: colors.sheet, weekVerticalMargin: 0 };
 const NoHeader = () => null;
 
 const MonthGrid = ({ date, onChange }) => {
-  const [month, setMonth] = useState(() => dayjs(date).startOf('month'));
+  const [month, setMonth] = useState(() => dayjs(date ?? today()).startOf('month'));
   return (
     <Column gap={4}>
       <Stepper unit="month" onStep={(step) => setMonth(month.add(step, 'month'))}>
@@ -24,7 +25,7 @@ const MonthGrid = ({ date, onChange }) => {
         </Text>
       </Stepper>
       <Row gap={0} aria-hidden>
-        {datesOfWeek(date).map((day) => (
+        {datesOfWeek(today()).map((day) => (
           <Text key={day} variant="small" style={{ flex: 1, textAlign: 'center' }} children={dayjs(day).format('ddd')} />
         ))}
       </Row>
