@@ -1,4 +1,5 @@
 import XLSX from 'xlsx';
+import codePages from 'xlsx/dist/cpexcel.js';
 import { approve, importForm, vCard } from './support/contacts.js';
 import { useOrganisation } from './support/organisation.js';
 
@@ -52,6 +53,22 @@ describe('a list as people save it', () => {
       { clientName: 'Jonas Weiß', birthDate: '2011-03-01', name: 'Jürgen Müller', role: 'Teacher', phone: '03023125101', email: null, problems: [] },
     ]);
   });
+});
+
+describe('a list in an old encoding', () => {
+  const names = ['Jürgen Müller', 'Sören Köhler', 'José Muñoz', 'Anna Schäfer', 'Chloé Lefèvre', 'Özlem Acar', 'Jonas Weiß', 'François O’Brien'];
+  const saved = (name, codePage) => Buffer.from(codePages.utils.encode(codePage, list(`Ida Roth,,${name},Aunt,`)));
+
+  test.each([...names, 'Amt – § 31 „Hilfe“ … 5 €'])("%s is read from the country's Windows code page", async (name) => {
+    expect((await preview(saved(name, 1252))).rows).toMatchObject([{ name, problems: [] }]);
+  });
+
+  test.each([...names.map((name) => [name, 10000]), ['Jürgen Müller', 850], ['Łukasz Wójcik', 1250], ['Ayşe Yılmaz', 1254], ['Иван Петров', 1251]])(
+    '%s in code page %d is refused with the cause',
+    async (name, codePage) => {
+      expect((await send(saved(name, codePage))).error.message).toMatch(/^Line 2 reads “\S+”: this file is in an old character encoding/);
+    }
+  );
 });
 
 describe('what is unclear', () => {
@@ -112,9 +129,19 @@ describe("the organisation's list", () => {
     expect(await org.admin.get('/people?q=uta')).toMatchObject([{ caseId: existing.id }]);
     expect(await org.admin.get('/admin/cases?q=acar')).toMatchObject([{ clientName: 'Nil Acar', birthDate: '2012-02-02' }]);
 
+    const approver = await org.addWorker({ rights: { 'admin.approvals': 'write' } });
+    expect((await approver.send('DELETE', `/imports/contacts/${data.id}`)).status).toBe(403);
     await org.admin.delete(`/imports/contacts/${data.id}`);
     expect(await stored()).toEqual(before);
     expect(await org.admin.get('/people?q=acar')).toEqual([]);
+  });
+
+  test('becomes searchable even if the server stopped just after storing it', async () => {
+    const { data } = await send(list('Ute Stopp,,Kai Stopp,Uncle,'));
+    await org.server.sql("DELETE FROM people WHERE name LIKE '% stopp %'");
+    await org.server.sql('UPDATE contact_imports SET published = false, "createdAt" = 0 WHERE id = $1', [data.id]);
+    await org.server.runJob('publishImports');
+    expect(await org.admin.get('/people?q=stopp')).toMatchObject([{ name: 'Kai Stopp' }, { name: 'Ute Stopp' }]);
   });
 
   test.each([

@@ -7,11 +7,12 @@ import { refuseIfClosed } from '../../access/membership.js';
 import { inTransaction } from '../../db/transaction.js';
 import { badInput } from '../../errors.js';
 import { checkGrants } from '../contactGrants.js';
-import { DEFAULT_ROLE, planImport } from './planImport.js';
+import { publishImport } from './publishImport.js';
+import { DEFAULT_ROLE, planImport, stateOfRegister } from './planImport.js';
 import { readInThread } from './readInThread.js';
 import { lockImports, storeImport } from './storeImport.js';
 
-const blankRow = Object.fromEntries(['clientName', 'birthDate', ...importedFields].map((key) => [key, null]));
+const shownFields = ['clientName', 'birthDate', ...importedFields];
 
 const requireAllowed = async (viewer, caseId) => {
   if (caseId) {
@@ -24,16 +25,12 @@ const requireAllowed = async (viewer, caseId) => {
   for (const key of ['clientName', 'birthDate']) requireReadable(viewer, caseEntity, key);
 };
 
-const describeRow = ({ place, values, problems, outcome, hasNamesake = false, case: found }) => ({
-  ...blankRow,
-  role: DEFAULT_ROLE,
-  ...Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined)),
-  place,
-  outcome,
-  hasNamesake,
-  opensCase: Boolean(found?.isNew),
-  problems,
-});
+const describeRow = ({ place, values, problems, outcome, hasNamesake = false, case: found }) => {
+  const row = { place, outcome, hasNamesake, opensCase: Boolean(found?.isNew), problems };
+  for (const key of shownFields) row[key] = values[key] ?? null;
+  row.role ??= DEFAULT_ROLE;
+  return row;
+};
 
 const describe = ({ columns, questions }, rows, id = null) => {
   const withOutcome = (wanted) => rows.filter(({ outcome }) => outcome === wanted);
@@ -55,15 +52,19 @@ const refuseIfUnclear = ({ questions }, rows, skipProblems) => {
 export const importContacts = async (viewer, path, { preview, caseId, skipProblems, ...answers }) => {
   await requireAllowed(viewer, caseId);
   const file = await readInThread(path, { ...answers, isForOneCase: Boolean(caseId), country: viewer.organisation.country, today: viewer.today });
-  if (preview) return describe(file, await planImport(viewer, file.rows, caseId));
+  // Planned before the transaction, which holds up everyone on the embedded database, and again inside it only if it has to be.
+  const plannedOn = await stateOfRegister();
+  const plan = await planImport(viewer, file.rows, caseId);
+  if (preview) return describe(file, plan);
 
   const { rows, record } = await inTransaction(async () => {
     await lockImports();
     await requireAllowed(viewer, caseId);
-    const planned = await planImport(viewer, file.rows, caseId);
+    const planned = plannedOn === (await stateOfRegister()) ? plan : await planImport(viewer, file.rows, caseId);
     refuseIfUnclear(file, planned, skipProblems);
     const added = planned.filter(({ outcome }) => outcome === 'new');
     return { rows: planned, record: added.length ? await storeImport(viewer, added, caseId) : null };
   });
+  if (record) await publishImport(record, viewer.organisation.country);
   return describe(file, rows, record?.id);
 };

@@ -36,15 +36,16 @@ const casesForName = (rows, existing) => {
 /** Gives each row of the organisation's list its case, by the client's name and birth date: one in the register, or a new one. */
 export const placeInRegister = async (rows) => {
   const register = groupBy(await sql`SELECT id, "clientName", "birthDate", status FROM cases`.all(), ({ clientName }) => nameKey(clientName));
+  const keys = new Map([...new Set(rows.map(({ values }) => values.clientName))].map((name) => [name, name && nameKey(name)]));
   const sound = rows.filter(({ values, problems }) => values.clientName && !problems.length);
   const casesByName = new Map(
-    [...groupBy(sound, ({ values }) => nameKey(values.clientName))].map(([key, alike]) => [key, casesForName(alike, register.get(key) ?? [])])
+    [...groupBy(sound, ({ values }) => keys.get(values.clientName))].map(([key, alike]) => [key, casesForName(alike, register.get(key) ?? [])])
   );
   return rows.map((row) => {
     const { clientName, birthDate } = row.values;
     if (!clientName) return { ...row, problems: [...row.problems, "Client's name is required."] };
     if (row.problems.length) return row;
-    const found = casesByName.get(nameKey(clientName)).get(birthDate);
+    const found = casesByName.get(keys.get(clientName)).get(birthDate);
     return found ? { ...row, case: found } : { ...row, problems: [`More than one case could be “${clientName}”. Give each its birth date.`] };
   });
 };

@@ -7,6 +7,7 @@ import { foldedWords } from '../../../../common/text.js';
 import { requireWritable } from '../../access/checks.js';
 import { sql } from '../../db/sql.js';
 import { groupBy } from '../../utils/groupBy.js';
+import { inSlices } from '../../utils/inSlices.js';
 import { significantDigits } from '../../utils/phoneNumbers.js';
 import { nameKey } from '../people/words.js';
 import { placeInCase, placeInRegister } from './matchCases.js';
@@ -16,6 +17,7 @@ export const DEFAULT_ROLE = 'Contact';
 
 // Keeps a file with thousands of rows under one name from comparing each with all the others.
 const MOST_COMPARED = 10;
+const SLICE_ROWS = 500;
 
 const isSameValue = (key, a, b, country) => {
   if (a === b || typeof a !== 'string' || typeof b !== 'string') return a === b;
@@ -32,7 +34,8 @@ const fingerprintOf = (fields) => createHash('sha256').update(JSON.stringify(fie
 const contactFieldsOf = (values) => Object.fromEntries(importedFields.filter((key) => values[key] !== undefined).map((key) => [key, values[key]]));
 
 const requireFieldRights = (viewer, rows) => {
-  requireWritable(viewer, contactEntity, Object.assign({ role: DEFAULT_ROLE }, ...rows.map(({ values }) => contactFieldsOf(values))));
+  const isGiven = (key) => key === 'role' || rows.some(({ values }) => values[key] !== undefined);
+  requireWritable(viewer, contactEntity, Object.fromEntries(importedFields.filter(isGiven).map((key) => [key, ''])));
   const newCases = rows.map((row) => row.case).filter((found) => found?.isNew);
   if (newCases.length) requireWritable(viewer, caseEntity, { clientName: '', ...(newCases.some(({ birthDate }) => birthDate) && { birthDate: '' }) });
 };
@@ -48,12 +51,18 @@ export const planImport = async (viewer, fileRows, caseId) => {
   const rows = await place(viewer, fileRows, caseId);
   requireFieldRights(viewer, rows);
 
-  const caseIds = [...new Set(rows.filter((row) => row.case && !row.case.isNew).map((row) => row.case.id))];
-  const stored = await sql`SELECT * FROM contacts WHERE "caseId" = ANY(${caseIds})`.all({ replan: true });
-  const namesakes = groupBy(stored, (contact) => contact.caseId + nameKey(contact.name));
-  const fingerprints = new Set(stored.map((contact) => contact.caseId + contact.importKey));
+  const namesakes = new Map();
+  const fingerprints = new Set();
+  const loaded = new Set();
+  const loadContactsFor = async (slice) => {
+    const caseIds = [...new Set(slice.filter((row) => row.case && !row.case.isNew && !loaded.has(row.case.id)).map((row) => row.case.id))];
+    caseIds.forEach((id) => loaded.add(id));
+    const stored = await sql`SELECT * FROM contacts WHERE "caseId" = ANY(${caseIds})`.all({ replan: true });
+    groupBy(stored, (contact) => contact.caseId + nameKey(contact.name)).forEach((alike, key) => namesakes.set(key, alike));
+    stored.forEach((contact) => fingerprints.add(contact.caseId + contact.importKey));
+  };
 
-  return rows.map((row) => {
+  const decide = (row) => {
     if (row.problems.length) return { ...row, outcome: 'problem' };
     const fields = contactFieldsOf(row.values);
     const importKey = fingerprintOf(fields);
@@ -66,5 +75,18 @@ export const planImport = async (viewer, fileRows, caseId) => {
     namesakes.set(key, [...alike.slice(-MOST_COMPARED), fields]);
     fingerprints.add(row.case.id + importKey);
     return { ...row, outcome: 'new', hasNamesake: alike.length > 0, contact: { role: DEFAULT_ROLE, ...fields, importKey } };
+  };
+
+  const planned = [];
+  await inSlices(rows, SLICE_ROWS, async (slice) => {
+    await loadContactsFor(slice);
+    planned.push(...slice.map(decide));
   });
+  return planned;
+};
+
+/** Differs once any case or contact has been added, changed or removed, and with it perhaps the plan. */
+export const stateOfRegister = async () => {
+  const summary = sql`concat_ws(' ', count(*), sum(version), max("createdAt"))`;
+  return (await sql`SELECT (SELECT ${summary} FROM cases) || ', ' || (SELECT ${summary} FROM contacts) AS state`.first()).state;
 };

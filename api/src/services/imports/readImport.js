@@ -76,7 +76,7 @@ const readRow = (found, country) => {
  * and `rows` of `{ place, values, problems }`. `mapping`, `dateOrder` and `sheet` are the user's corrections and answers.
  */
 export const readImport = async (bytes, { country, today, mapping: corrected, dateOrder, sheet, isForOneCase }) => {
-  const { headings, headingCount, records, daysLater, question: sheetQuestion } = await readTable(bytes, { sheet });
+  const { headings, headingCount, records, daysLater, question: sheetQuestion } = await readTable(bytes, { sheet, country });
   const examples = headings.map((heading, column) => records.find(({ cells }) => cells[column])?.cells[column]);
   // Address books write dozens of empty columns, which must not take the place of filled ones.
   const filledHeadings = headings.map((heading, column) => (examples[column] ? heading : ''));

@@ -1,25 +1,15 @@
 import { parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
-import { limits } from '../../../../common/limits.js';
 import { badInput } from '../../errors.js';
 import { findHeadings, ROWS_ABOVE_HEADINGS } from './headings.js';
+import { readText } from './readText.js';
 import { isVCard, readVCards } from './vCard.js';
 import { readWorkbook } from './workbook.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-// What Excel and address books write in Europe.
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1250', 'windows-1251', 'windows-1252', 'windows-1254'];
 const ZIP_SIGNATURE = '504b0304';
 const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
 
-// No text holds these, while every picture and PDF does.
-// eslint-disable-next-line no-control-regex
-const CONTROL_CHARACTER = /[\x01-\x08]/;
-
 const unreadable = (cause) => badInput({ file: `${cause} Choose a vCard, CSV or XLSX file.` });
-
-const decode = (bytes) => iconv.decode(bytes, chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: limits.fileBytes }).encoding ?? 'utf-8');
 
 const parseCsv = (text, delimiter, options) =>
   parse(text, { delimiter, record_delimiter: ['\r\r\n', '\r\n', '\n', '\r'], relax_column_count: true, relax_quotes: true, ltrim: true, ...options });
@@ -39,11 +29,11 @@ const readCsv = (text) => {
 };
 
 /** A file's tables, each `{ name, rows }` with cells of text. Its content says what it is: names and types of uploads are often wrong. */
-export const readSheets = async (bytes) => {
+export const readSheets = async (bytes, country) => {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP_SIGNATURE) return readWorkbook(bytes);
   if (signature === OLD_EXCEL_SIGNATURE) throw unreadable('This workbook is in the old XLS format, or has a password.');
-  const text = decode(bytes);
-  if (CONTROL_CHARACTER.test(text)) throw unreadable('This file is not a list of contacts.');
+  const text = readText(bytes, country);
+  if (text === null) throw unreadable('This file is not a list of contacts.');
   return [isVCard(text) ? { rows: readVCards(text), isCards: true } : { rows: readCsv(text) }];
 };

@@ -46,8 +46,8 @@ const chooseSheet = (sheets, answer) => {
 };
 
 /** A file's `headings` and its `records`, each with its `cells` and the `place` by which a person finds it again. */
-export const readTable = async (bytes, { sheet: answer }) => {
-  const sheets = (await readSheets(bytes)).map((sheet) => ({ ...sheet, rows: sheet.rows.map((cells) => cells.map(tidy)) }));
+export const readTable = async (bytes, { sheet: answer, country }) => {
+  const sheets = (await readSheets(bytes, country)).map((sheet) => ({ ...sheet, rows: sheet.rows.map((cells) => cells.map(tidy)) }));
   const { sheet, question } = chooseSheet(sheets, answer);
   const top = headingIndex(sheet.rows);
   const named = sheet.rows[top] ?? [];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { contactEntity } from '../../../../common/entities/contacts.js';
 import { importedFields } from '../../../../common/importColumns.js';
-import { contactAudience } from '../../access/contact.js';
+import { requireRight } from '../../access/checks.js';
 import { contactImports } from '../../access/contactImport.js';
 import { refuseIfClosed } from '../../access/membership.js';
 import { identifier, joinSql, sql } from '../../db/sql.js';
@@ -9,55 +9,44 @@ import { conflict } from '../../errors.js';
 import { withNameWords } from '../cases.js';
 import { requireGrants } from '../contactGrants.js';
 import { stampOf } from '../contacts.js';
-import { announce } from '../live/announce.js';
 import { writeLog } from '../log.js';
-import { indexClients, indexContacts } from '../people/peopleIndex.js';
+import { announceImport } from './publishImport.js';
 
-const BATCH_ROWS = 1000;
+const BATCH_ROWS = 5000;
 
-const emptyContact = Object.fromEntries(importedFields.map((key) => [key, contactEntity.fields[key].default ?? null]));
+const defaults = Object.fromEntries(importedFields.map((key) => [key, contactEntity.fields[key].default]));
 
-// Row by row through the stores, a long list would hold the database for minutes.
-const insertAll = async (table, rows, index, country) => {
+// Row by row through the stores, a long list would hold the database for minutes. `shared` has the values of columns that a row leaves out.
+const insertAll = async (table, keys, rows, shared) => {
+  const columns = joinSql([...new Set([...keys, ...Object.keys(shared)])].map((key) => identifier(key)));
+  const base = sql`json_populate_record(NULL::${identifier(table)}, ${JSON.stringify(shared)})`;
   for (let first = 0; first < rows.length; first += BATCH_ROWS) {
-    const batch = rows.slice(first, first + BATCH_ROWS);
-    const columns = joinSql(Object.keys(batch[0]).map((key) => identifier(key)));
-    await sql`
-      INSERT INTO ${identifier(table)} (${columns})
-      SELECT ${columns} FROM json_populate_recordset(NULL::${identifier(table)}, ${JSON.stringify(batch)})`.run();
-    await index(batch, country);
+    const batch = JSON.stringify(rows.slice(first, first + BATCH_ROWS));
+    await sql`INSERT INTO ${identifier(table)} (${columns}) SELECT ${columns} FROM json_populate_recordset(${base}, ${batch})`.run();
   }
 };
 
-const tell = async (viewer, action, { id, newCaseIds }, caseIds) => {
-  const isNew = new Set(newCaseIds);
-  for (const caseId of caseIds) {
-    await writeLog(viewer, action, { caseId, entity: 'contactImport', recordId: id });
-    if (!isNew.has(caseId)) await announce({ event: 'contact.updated', id: null, caseId }, contactAudience({ caseId }));
-  }
-  if (!newCaseIds.length) return;
-  await announce({ event: 'contact.updated', id: null }, contactAudience({}));
-  await announce({ event: 'case.changed', id: null }, { holdersOf: 'admin.cases', right: 'case' });
+const log = async (viewer, action, { id }, caseIds) => {
+  for (const caseId of caseIds) await writeLog(viewer, action, { caseId, entity: 'contactImport', recordId: id });
 };
 
 /** Imports run one after another, so that the same file sent twice at once is still added once. */
 export const lockImports = () => sql`SELECT pg_advisory_xact_lock(hashtext('imports'))`.run();
 
-/** Stores the new rows of a plan. Gives the import, by which it can be undone. */
+/** Stores the new rows of a plan. Gives the import, which is then to be published, and by which it can be undone. */
 export const storeImport = async (viewer, rows, caseId) => {
   const touched = [...new Set(rows.map((row) => row.case))];
   const made = { createdBy: viewer.id, createdAt: Date.now() };
-  const newCases = touched.filter(({ isNew }) => isNew).map(({ id, clientName, birthDate }) => withNameWords({ id, clientName, birthDate, ...made }));
+  const newCases = touched.filter(({ isNew }) => isNew).map(({ id, clientName, birthDate }) => withNameWords({ id, clientName, birthDate }));
   const newCaseIds = newCases.map(({ id }) => id);
   const caseIds = touched.map(({ id }) => id);
 
-  await insertAll('cases', newCases, indexClients, viewer.organisation.country);
+  await insertAll('cases', ['id', 'clientName', 'nameWords', 'birthDate'], newCases, made);
   await requireGrants(viewer, caseIds);
   const record = await contactImports.insert(viewer, { caseId, contactCount: rows.length, caseCount: newCases.length, newCaseIds });
-  const shared = { ...made, ...stampOf(viewer), importId: record.id };
-  const contacts = rows.map((row) => ({ ...emptyContact, ...row.contact, ...shared, id: randomUUID(), caseId: row.case.id }));
-  await insertAll('contacts', contacts, indexContacts, viewer.organisation.country);
-  await tell(viewer, 'imported', record, caseIds);
+  const contacts = rows.map((row) => ({ id: randomUUID(), caseId: row.case.id, ...row.contact }));
+  await insertAll('contacts', ['id', 'caseId', 'importKey'], contacts, { ...defaults, ...made, ...stampOf(viewer), importId: record.id });
+  await log(viewer, 'imported', record, caseIds);
   return record;
 };
 
@@ -67,6 +56,7 @@ const FOREIGN_KEY_VIOLATIONS = ['23503', '23001'];
 
 /** Takes back all that an import made, or nothing if any of it was touched. */
 export const undoImport = async (viewer, record) => {
+  if (!record.caseId) requireRight(viewer, 'admin.cases', 'write');
   await lockImports();
   const { id, newCaseIds } = record;
   const contacts = await sql`DELETE FROM contacts WHERE "importId" = ${id} RETURNING id, version, "caseId"`.all();
@@ -84,5 +74,6 @@ export const undoImport = async (viewer, record) => {
 
   await sql`DELETE FROM people WHERE id = ANY(${removed.map((row) => row.id)})`.run();
   await contactImports.remove(viewer, record);
-  await tell(viewer, 'import undone', record, caseIds);
+  await log(viewer, 'import undone', record, caseIds);
+  await announceImport(record, caseIds);
 };
