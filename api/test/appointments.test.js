@@ -236,10 +236,65 @@ test("a substitute takes over that period's appointments of the cases handed ove
     await plan('2035-01-11', [mila]),
     await plan('2025-01-10', [mila]),
   ];
-  await org.admin.delete(`/cases/${jonas.id}/members/${anna.id}`);
+  await anna.patch(`/cases/${jonas.id}`, { version: jonas.version, status: 'closed' });
   await org.admin.post('/substitutions', { fromUserId: anna.id, toUserId: ben.id, until: '2035-01-10', appointments: true });
 
   const after = await Promise.all(planned.map(({ id }) => anna.get(`/appointments/${id}`)));
   expect(after.map(({ participants }) => participants.map(({ name }) => name).join())).toEqual(['Ben', 'Anna,Ben', 'Anna', 'Anna', 'Anna']);
   expect(await bookingsOf(room)).toMatchObject([{ userId: ben.id }]);
+});
+
+describe('when staff changes', () => {
+  const namesOn = async (reader, { id }) => (await reader.get(`/appointments/${id}`)).participants.map(({ name }) => name).join();
+
+  test('someone who leaves a case leaves its coming appointments, and hears no more of them', async () => {
+    const vera = await org.addWorker({ name: 'Vera' });
+    const [mila, jonas] = [await org.addCase([cara, vera]), await org.addCase([vera])];
+    const room = await calendar.addResource();
+    const planned = [
+      await calendar.plan(vera, { ...TEN, caseIds: [mila.id], participantUserIds: idsOf([vera, cara]) }),
+      await calendar.plan(vera, { ...TEN, caseIds: [mila.id], resourceId: room.id }),
+      await calendar.plan(vera, { ...TEN, caseIds: [mila.id, jonas.id] }),
+    ];
+    await org.admin.delete(`/cases/${mila.id}/members/${vera.id}`);
+    expect(await Promise.all(planned.map((appointment) => namesOn(cara, appointment)))).toEqual(['Cara', 'Cara', 'Vera']);
+    expect(await bookingsOf(room)).toMatchObject([{ userId: cara.id }]);
+    expect((await cara.get('/notices'))[0]).toMatchObject({ kind: 'appointment.passedOn', subject: { id: planned[1].id } });
+
+    await cara.post(`/appointments/${planned[0].id}/cancel`, { reason: 'In hospital' });
+    expect([idsOf(await vera.get('/appointments')), await vera.get('/notices')]).toEqual([[planned[2].id], []]);
+  });
+
+  test("a substitute's appointments go back when the assignment runs out", async () => {
+    const { id: caseId } = await org.addCase([cara, ben]);
+    const visit = await calendar.plan(ben, { ...TEN, caseIds: [caseId] });
+    await org.server.sql(`UPDATE case_members SET until = '2020-01-01' WHERE "caseId" = $1 AND "userId" = $2`, [caseId, ben.id]);
+    await org.server.runJob('endAssignments');
+    expect(await namesOn(cara, visit)).toBe('Cara');
+  });
+
+  test('the next worker on a case that had nobody takes over its appointments', async () => {
+    const { id: caseId } = await org.addCase([ben]);
+    const visit = await calendar.plan(ben, { ...TEN, caseIds: [caseId] });
+    await org.admin.delete(`/cases/${caseId}/members/${ben.id}`);
+    await org.admin.put(`/cases/${caseId}/members/${cara.id}`);
+    expect(await namesOn(cara, visit)).toBe('Cara');
+  });
+
+  test('a participant who is not on the case does not read why it was cancelled', async () => {
+    const { id } = await calendar.plan(cara, { ...TEN, caseIds: [(await org.addCase([cara])).id], participantUserIds: idsOf([cara, ben]) });
+    await cara.post(`/appointments/${id}/cancel`, { reason: 'In hospital' });
+    expect(await ben.get(`/appointments/${id}`)).toMatchObject({ state: 'cancelled', cancelReason: null });
+  });
+
+  test('a deactivated user blocks no resource', async () => {
+    const leaver = await org.addWorker();
+    const [car, room, van] = await Promise.all(['Car', 'Room', 'Van'].map(calendar.addResource));
+    await leaver.post('/bookings', { ...TEN, resourceId: car.id });
+    await calendar.plan(leaver, { ...TEN, resourceId: room.id });
+    const shared = await calendar.plan(leaver, { ...TEN, resourceId: van.id, participantUserIds: idsOf([leaver, cara]) });
+    await org.admin.patch(`/users/${leaver.id}`, { version: (await org.admin.get(`/users/${leaver.id}`)).version, active: false });
+    expect(await Promise.all([car, room, van].map(bookingsOf))).toMatchObject([[], [], [{ userId: cara.id }]]);
+    expect(await namesOn(cara, shared)).toBe('Cara');
+  });
 });

@@ -174,6 +174,11 @@ describe('proofs of service', () => {
     expect([await states(), await anna.get(`/proofs?caseId=${mila.id}`), storedFiles()]).toEqual([['submitted'], [], filesBefore]);
   });
 
+  test('time on a day that is still to come cannot be signed for', async () => {
+    const record = await submitted(anna, spanOn('2035-01-10', '10:00', '11:00'));
+    expect((await sign([record], { periodTo: '2035-01-31' })).error.code).toBe('not_ended');
+  });
+
   test("a period includes its last day, in the organisation's zone", async () => {
     const at = (time) => ({ start: Date.parse(time), end: Date.parse(time) + 10 * MINUTE });
     const [last, april] = [await submitted(anna, at('2025-03-31T23:45+02:00')), await submitted(anna, at('2025-04-01T00:00+02:00'))];

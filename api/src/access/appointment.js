@@ -38,6 +38,8 @@ export const appointments = createStore({
     ARRAY(SELECT id FROM time_records WHERE "appointmentId" = appointments.id AND "userId" = ${viewer.id} ORDER BY start) AS "myTimeRecordIds"`,
   shape: (viewer, row) => ({
     ...row,
+    // Why a client's appointment fell through is part of their case.
+    cancelReason: row.caseIds.length && !row.cases.length ? null : row.cancelReason,
     caseIds: row.cases.map(({ id }) => id),
     cases: row.cases.map(({ id, clientName }) => ({ id, clientName: can(viewer.rights, 'case.clientName') ? clientName : undefined })),
   }),

@@ -1,14 +1,15 @@
 import { stillAssigned } from '../access/membership.js';
 import { sql } from '../db/sql.js';
-import { handOverAppointments } from '../services/appointments.js';
+import { handOverAppointments, inheritAppointments, leaveAppointments, leaveCalendar } from '../services/appointmentStaff.js';
 import { announce } from '../services/live/announce.js';
 import { writeLog } from '../services/log.js';
 import { on } from '../services/signals.js';
+import { todayInOrganisation } from '../services/spans.js';
 
 /** Everyone who may read an appointment, as in its store's scope. */
 const readersOf = async (viewer, { caseIds, groupId, participantUserIds, createdBy }) => {
   const staff = await sql`
-    SELECT "userId" FROM case_members WHERE "caseId" = ANY(${caseIds}) AND ${stillAssigned(viewer.today)}
+    SELECT "userId" FROM case_members WHERE "caseId" = ANY(${caseIds}) AND ${stillAssigned(viewer?.today ?? (await todayInOrganisation()))}
     UNION SELECT "userId" FROM group_members WHERE "groupId" = ${groupId ?? null}`.all();
   return [...participantUserIds, ...staff.map(({ userId }) => userId), ...(caseIds.length || groupId ? [] : [createdBy])];
 };
@@ -28,3 +29,9 @@ for (const [action, event] of Object.entries({ created: 'booking.changed', chang
 }
 
 on('cases.handedOver', ({ viewer, appointments, ...handOver }) => appointments && handOverAppointments(viewer, handOver));
+
+on('assignment.ended', ({ viewer, ...assignment }) => leaveAppointments(viewer, assignment));
+
+on('assignment.made', ({ viewer, ...assignment }) => inheritAppointments(viewer, assignment));
+
+on('user.deactivated', ({ viewer, row }) => leaveCalendar(viewer, row.id));

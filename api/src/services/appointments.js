@@ -1,13 +1,12 @@
 import { appointmentEntity, bookingEntity } from '../../../common/entities/calendar.js';
 import { workSpanProblems } from '../../../common/workingTime.js';
-import { appointments, withParticipant } from '../access/appointment.js';
+import { appointments } from '../access/appointment.js';
 import { bookings } from '../access/booking.js';
 import { requireRemovable, requireWritable } from '../access/checks.js';
 import { refuseIfClosed, requireCase, requireGroup } from '../access/membership.js';
-import { allOf, sql } from '../db/sql.js';
+import { sql } from '../db/sql.js';
 import { conflict } from '../errors.js';
-import { endOfDate } from '../utils/zonedTime.js';
-import { bookingOf, matchBooking, refuseUnlessOwnBooking } from './bookings.js';
+import { matchBooking, refuseUnlessOwnBooking } from './bookings.js';
 import { sendPush } from './push.js';
 import { differences, requireActiveUsers } from './references.js';
 import { refuseProblems } from './spans.js';
@@ -87,22 +86,4 @@ export const releaseBooking = async (viewer, id) => {
   await bookings.destroy(viewer, id);
   await appointments.update(viewer, appointment, { resourceId: null });
   return null;
-};
-
-/** Gives a substitute the coming appointments of the cases handed over. The worker stays on those that have other cases too. */
-export const handOverAppointments = async (viewer, { fromUserId, toUserId, caseIds, until }) => {
-  requireWritable(viewer, appointmentEntity, { participantUserIds: [] });
-  const inPeriod = allOf(sql`start >= ${Date.now()}`, until && sql`start < ${endOfDate(until, viewer.organisation.timeZone)}`);
-  const rows = await sql`
-    SELECT * FROM appointments
-    WHERE ${withParticipant(fromUserId)} AND "caseIds" && ${caseIds}::uuid[] AND state IN ('planned', 'confirmed') AND ${inPeriod}
-    ORDER BY id FOR NO KEY UPDATE`.all();
-
-  for (const row of rows) {
-    const isReplaced = row.caseIds.every((caseId) => caseIds.includes(caseId));
-    const staying = row.participantUserIds.filter((userId) => !(isReplaced && userId === fromUserId));
-    await appointments.update(viewer, row, { participantUserIds: [...new Set([...staying, toUserId])] });
-    const booking = isReplaced && (await bookingOf(row));
-    if (booking?.userId === fromUserId) await bookings.update(viewer, booking, { userId: toUserId });
-  }
 };

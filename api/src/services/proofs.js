@@ -18,6 +18,9 @@ const refuseUnlessAsShown = (viewer, proof, rows) => {
   }
   const { timeZone } = viewer.organisation;
   const [from, to] = [startOfDate(proof.periodFrom, timeZone), endOfDate(proof.periodTo, timeZone)];
+  if (rows.some(({ start }) => start >= endOfDate(viewer.today, timeZone))) {
+    throw conflict('not_ended', 'Some of this time is on a day that is still to come, so it cannot be signed for yet.');
+  }
   const isAsShown = ({ id, version, state, caseId, start }) =>
     state === 'submitted' && caseId === proof.caseId && start >= from && start < to && (proof.timeRecordVersions?.[id] ?? version) === version;
   if (rows.length < proof.timeRecordIds.length || !rows.every(isAsShown) || totalMinutesOf(rows) !== proof.totalMinutes) {

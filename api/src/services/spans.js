@@ -3,7 +3,7 @@ import { limits } from '../../../common/limits.js';
 import * as schemas from '../../../common/schemas.js';
 import { identifier, sql } from '../db/sql.js';
 import { badInput } from '../errors.js';
-import { formatInstantIn, timeIn } from '../utils/zonedTime.js';
+import { dateIn, formatInstantIn, timeIn } from '../utils/zonedTime.js';
 
 const EXCLUSION_VIOLATION = '23P01';
 
@@ -23,6 +23,9 @@ export const calendarQuery = (filters) =>
     path: ['to'],
     error: `The period is over the limit of ${limits.calendarDays} days.`,
   });
+
+/** For the server's own work, which has no viewer to say what day it is. */
+export const todayInOrganisation = async () => dateIn(Date.now(), (await sql`SELECT "timeZone" FROM organisations`.first()).timeZone);
 
 export const refuseProblems = (problems) => {
   if (problems) throw badInput(problems);
