@@ -4,6 +4,7 @@ import Navigator from './navigation/Navigator';
 import { refreshOnLiveEvents } from './queries/refresh';
 import FirstPassword from './scenes/Account/FirstPassword';
 import Lock from './scenes/Account/Lock';
+import CallDialog from './scenes/Contacts/CallDialog';
 import PushListener from './scenes/Contacts/PushListener';
 import { connectLive } from './services/live';
 import { signInState } from './services/signInState';
@@ -30,6 +31,7 @@ const SignedIn = () => {
     <>
       <View style={{ flex: 1, display: isWorking ? 'flex' : 'none' }}>{hasWorked.current ? <Navigator opening={opening} /> : null}</View>
       {isWorking ? <PushListener /> : isLocked ? <Lock /> : <FirstPassword />}
+      {isWorking ? <CallDialog /> : null}
     </>
   );
 };

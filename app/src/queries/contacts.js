@@ -13,7 +13,9 @@ export const contacts = recordsAt('/contacts', contactEntity, events);
 // Few at a time, since a live change draws them all again.
 const CHANGES_PER_PAGE = 6;
 
-export const useContactHistory = (id) => usePages(`/contacts/${id}/history`, { limit: CHANGES_PER_PAGE }, { events });
+/** It follows the contact's version and not the live event, so that it never holds up the changed contact itself. */
+export const useContactHistory = ({ id, version }) =>
+  usePages(`/contacts/${id}/history`, { limit: CHANGES_PER_PAGE, version }, { keepPrevious: true });
 
 /** Contacts and clients that match a search, or all of them. */
 export const usePeople = (q, options) => usePages('/people', { q: q || undefined }, { events, keepPrevious: true, ...options });

@@ -56,7 +56,7 @@ const Appointment = ({ navigation, route }) => {
       {cases.length ? (
         <Section title={cases.length > 1 ? 'Cases' : 'Case'}>
           {cases.map((summary) => (
-            <AppointmentCase key={summary.id} summary={summary} when={when} />
+            <AppointmentCase key={summary.id} appointmentId={appointmentId} summary={summary} when={when} />
           ))}
         </Section>
       ) : null}
@@ -65,7 +65,7 @@ const Appointment = ({ navigation, route }) => {
           kind="outlined"
           icon={mdiPencilPlusOutline}
           label="Write group entry"
-          onPress={() => navigation.navigate('EntryEditor', { groupId, ...when })}
+          onPress={() => navigation.navigate('EntryEditor', { groupId, appointmentId, ...when })}
         />
       ) : null}
       {isCancelling ? <CancelDialog appointment={appointment} onClose={() => setIsCancelling(false)} /> : null}

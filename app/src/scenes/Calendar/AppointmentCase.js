@@ -11,7 +11,7 @@ import { useRights } from '../../services/signInState';
 import WriteTogetherButton from '../Together/WriteTogetherButton';
 
 /** One of an appointment's cases, with the ways to document it. `when` holds the entry's `occurredAt`, if it is known. */
-const AppointmentCase = ({ summary: { id, clientName = 'Client' }, when }) => {
+const AppointmentCase = ({ appointmentId, summary: { id, clientName = 'Client' }, when }) => {
   const navigation = useNavigation();
   const theCase = cases.useOne(id).data;
   const mayWrite = can(useRights(), 'entry.text', 'write') && theCase && theCase.status !== 'closed';
@@ -32,7 +32,7 @@ const AppointmentCase = ({ summary: { id, clientName = 'Client' }, when }) => {
             kind="outlined"
             icon={mdiPencilPlusOutline}
             label="Write entry"
-            onPress={() => navigation.navigate('EntryEditor', { caseId: id, ...when })}
+            onPress={() => navigation.navigate('EntryEditor', { caseId: id, appointmentId, ...when })}
           />
           <WriteTogetherButton grow kind="outlined" theCase={theCase} {...when} />
         </Row>

@@ -1,21 +1,18 @@
 import { mdiArchiveOutline, mdiPencil } from '@mdi/js';
+import { useDeferredValue } from 'react';
 import { contactEntity } from '../../../../common/entities/contacts.js';
-import { same } from '../../../../common/same.js';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
-import { describeValue } from '../../components/forms/describeValue';
-import { saveChanges } from '../../components/forms/saveChanges';
-import History from '../../components/History';
 import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import Section from '../../components/Section';
 import Tag from '../../components/Tag';
-import { contacts, useContactHistory } from '../../queries/contacts';
+import { contacts } from '../../queries/contacts';
 import ApprovalCard from './ApprovalCard';
 import CallingRestriction from './CallingRestriction';
 import ContactActions from './ContactActions';
+import ContactChanges from './ContactChanges';
 import ContactFacts from './ContactFacts';
 import { nameOf, relationOf } from './describePerson';
 import { useContactRights } from './useContactRights';
@@ -26,9 +23,10 @@ const { fields } = contactEntity;
 const Contact = ({ route, navigation }) => {
   const { contactId } = route.params;
   const query = contacts.useOne(contactId);
-  const history = useContactHistory(contactId);
   const contact = query.data;
-  const { grant, mayAsk, mayEdit, mayArchive, mayChange } = useContactRights(contact?.caseId, contact?.caseStatus);
+  const { grant, mayAsk, mayEdit, mayArchive } = useContactRights(contact?.caseId, contact?.caseStatus);
+  // The changes are drawn after the contact itself, which is what a colleague is waiting for.
+  const settled = useDeferredValue(contact);
   const justChanged = useJustChanged(contact ?? {});
 
   if (!contact) {
@@ -41,18 +39,6 @@ const Contact = ({ route, navigation }) => {
 
   const marks = ['guardian', 'emergency', 'confidential'].filter((name) => contact[name]);
   const edit = () => navigation.navigate('ContactForm', { contactId });
-  const restoreButton = ({ field, before }) =>
-    mayChange(field) && !contact.archived && !same(contact[field], before) ? (
-      <Button
-        small
-        saves
-        kind="text"
-        label="Restore"
-        aria-label={`Restore ${fields[field].label} to ${describeValue(fields[field], before)}`}
-        onPress={() => saveChanges(contacts, contact, { [field]: before })}
-        style={{ marginVertical: -13, marginRight: -8 }}
-      />
-    ) : null;
 
   return (
     <Screen
@@ -84,9 +70,7 @@ const Contact = ({ route, navigation }) => {
         {mayAsk ? <ApprovalCard caseId={contact.caseId} grant={grant} /> : null}
         <ContactActions contact={contact} mayArchive={mayArchive} />
       </Column>
-      <Section title="Changes">
-        <History query={history} entity={contactEntity} actionOf={restoreButton} />
-      </Section>
+      <ContactChanges contact={settled ?? contact} />
     </Screen>
   );
 };

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { toast } from '../../services/dialogs';
 import { pushGateway } from '../../services/push';
 import { newId } from '../../utils/newId';
-import CallDialog from './CallDialog';
 import { openNotice } from './openNotice';
 
 /** Shows each push for as long as the user is signed in and the app is unlocked. */
@@ -15,7 +14,7 @@ const PushListener = () => {
       pushGateway.unregister();
     };
   }, []);
-  return <CallDialog />;
+  return null;
 };
 
 export default PushListener;

@@ -18,7 +18,7 @@ export const createLivePushGateway = () => {
   return {
     register: async (token) => {
       stopListening ??= onLiveEvent(deliver);
-      await api.put('/me/push-token', { token }).catch(() => {});
+      await api.put('/me/push-token', { pushToken: token }).catch(() => {});
     },
     unregister: async () => {
       stopListening?.();
