@@ -1,7 +1,7 @@
 import which from 'which';
 import { removeAbandonedFolders } from '../api/test/support/temporaryFolder.js';
 import { findBrowser } from './findBrowser.js';
-import { run } from './run.js';
+import { run, runMeanwhile } from './run.js';
 
 if (!findBrowser()) {
   const asRoot = process.getuid?.() === 0 ? '' : 'sudo ';
@@ -15,8 +15,9 @@ if (!findBrowser()) {
 
 removeAbandonedFolders();
 
+const bundled = runMeanwhile('scripts/bundlePhone.js');
 run('npx eslint --ext .js,.cjs,.mjs --max-warnings 0 .');
 run('npx prettier --check .');
 run('npx jest');
-run('node scripts/bundlePhone.js');
 run('npx playwright test');
+await bundled();

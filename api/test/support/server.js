@@ -86,6 +86,8 @@ export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
     /** Moves the server's clock to an instant; null puts it right again. Tokens run out by that clock. */
     setClock: ask('setClock'),
     runJob: ask('runJob'),
+    /** Fills an empty server with the demo's organisation. */
+    seedDemo: ask('seedDemo'),
     /** Calls a function of disk.js in the server. */
     disk: ask('disk'),
     memory: ask('memory'),

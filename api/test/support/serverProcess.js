@@ -20,6 +20,10 @@ const requests = {
     const offset = instant === null ? 0 : instant - realNow();
     Date.now = () => realNow() + offset;
   },
+  seedDemo: async () => {
+    const { people, password, cases, groups } = await (await import('../../src/demo/seedDemo.js')).seedDemo(url);
+    return { people, password, cases, groups };
+  },
   disk: (name, ...parameters) => disk[name](...parameters),
   memory: () => {
     globalThis.gc?.();

@@ -7,7 +7,7 @@ import { useSignInStatus } from '../services/signInState';
 import colors from '../utils/colors';
 import { radius } from '../utils/theme';
 import Button from './Button';
-import Dialog from './Dialog';
+import Question from './Question';
 import Text from './Text';
 
 const TOAST_MS = 6000;
@@ -16,7 +16,6 @@ const closeToast = () => toastState.set(null);
 
 /** Shows what services/dialogs.js asks and tells. */
 const Messages = () => {
-  const question = questionState.useValue();
   const toast = toastState.useValue();
   const status = useSignInStatus();
   const insets = useSafeAreaInsets();
@@ -42,18 +41,7 @@ const Messages = () => {
 
   return (
     <>
-      {question ? (
-        <Dialog
-          overLock={question.overLock}
-          title={question.title}
-          onClose={() => question.answer()}
-          actions={question.choices.map(({ label, value, kind }) => (
-            <Button key={label} label={label} kind={kind} onPress={() => question.answer(value)} />
-          ))}
-        >
-          {typeof question.message === 'string' ? <Text>{question.message}</Text> : question.message}
-        </Dialog>
-      ) : null}
+      <Question />
       {toast && status !== 'locked' ? (
         <Toast role={toast.error ? 'alert' : 'status'} aria-live="polite" $error={toast.error} style={{ bottom: insets.bottom + 152 }}>
           <Text color="onHeader">{toast.message}</Text>

@@ -1,10 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../src/App';
+import { questionState } from '../../src/services/dialogs';
 import { signOut } from '../../src/services/session';
 
 export { useOrganisation } from '../../../api/test/support/organisation.js';
 
-export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+/** Waits until the button's work is done, or until that work waits for the answer to a question. */
+export const press = async (name, role = 'button') => {
+  const button = await screen.findByRole(role, { name });
+  let stopWatching;
+  const asked = new Promise((resolve) => (stopWatching = questionState.subscribe((question) => question && resolve())));
+  await Promise.race([fireEvent.press(button), asked]).finally(stopWatching);
+};
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 

@@ -33,3 +33,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 global.WebSocket = require('ws');
 require('react-native').Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// React Navigation's stack causes this warning in every file.
+const { warn } = console;
+console.warn = (message, ...rest) => /^InteractionManager has been deprecated/.test(message) || warn(message, ...rest);

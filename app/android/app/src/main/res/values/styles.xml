@@ -1,9 +1,9 @@
 <resources>
 
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <item name="colorPrimary">@color/green</item>
-        <item name="colorAccent">@color/green</item>
-        <item name="android:statusBarColor">@color/green</item>
+        <item name="colorPrimary">@color/header</item>
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:statusBarColor">@color/header</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 
