@@ -103,6 +103,7 @@ describe('the handover book', () => {
     await ben.put('/handover/read', {});
     const slow = await write(anna, { caseId: mila.id });
     await org.server.sql('UPDATE handover_items SET at = (SELECT at - 1 FROM handover_items WHERE id = $1) WHERE id = $2', [id, slow.id]);
+    await ben.put('/handover/read', { shownIds: [id] });
     expect((await ben.get('/handover')).map(({ read }) => read)).toEqual([true, false]);
   });
 

@@ -5,7 +5,7 @@ import { route } from '../middleware/route.js';
 import { countUnread, markAllRead, markRead, readBook } from '../services/handover/reading.js';
 
 const bookQuery = { groupId: schemas.id, team: schemas.flag };
-const markAllBody = z.strictObject({ groupId: schemas.id, team: z.boolean(), upTo: schemas.instant }).partial();
+const markAllBody = z.strictObject({ groupId: schemas.id, team: z.boolean(), upTo: schemas.instant, shownIds: schemas.ids }).partial();
 
 const checked = async (viewer, book) => {
   if (book.groupId) await requireGroup(viewer, book.groupId);

@@ -1,3 +1,4 @@
+import { limits } from '../../../common/limits.js';
 import { api } from '../services/api';
 import { useData, usePages } from './reading';
 import { refresh } from './refresh';
@@ -12,4 +13,6 @@ const marking = (path, body) => api.put(path, body).then(() => refresh({ event: 
 
 export const markRead = ({ id }) => marking(`/handover/${id}/read`);
 
-export const markAllRead = (book, upTo) => marking('/handover/read', { ...book, upTo });
+/** `items` are those on the screen, newest first. */
+export const markAllRead = (book, items) =>
+  marking('/handover/read', { ...book, upTo: items[0].at, shownIds: items.slice(0, limits.listItems).map(({ id }) => id) });

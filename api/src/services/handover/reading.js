@@ -82,8 +82,8 @@ export const markRead = async (viewer, itemId) => {
   return marker;
 };
 
-/** `upTo` is the time of the newest item on the screen, so that one arriving at this moment stays unread. */
-export const markAllRead = async (viewer, { upTo = Infinity, ...book }) => {
+/** What the screen never showed stays unread: items after `upTo`, and unsettled ones that are not among `shownIds`. */
+export const markAllRead = async (viewer, { upTo = Infinity, shownIds, ...book }) => {
   const until = Math.min(upTo, Date.now());
   const settled = settledTime();
   // A group's book shows only the notices of the viewer's own place, so that place's bookmark must not move.
@@ -94,7 +94,7 @@ export const markAllRead = async (viewer, { upTo = Infinity, ...book }) => {
     sql`
       SELECT id FROM ${placesOfBook(viewer, book)}, handover_items
       WHERE ${isInPlace} AND at <= ${until} AND ${isUnread(viewer)}
-        AND (kind = 'appointment' OR NOT ${wholePlaces} OR at > ${settled})`
+        AND CASE WHEN at > ${settled} THEN ${shownIds ? sql`id = ANY(${shownIds})` : sql`TRUE`} ELSE kind = 'appointment' OR NOT ${wholePlaces} END`
   );
   await moveBookmarks(viewer, sql`SELECT "placeId", ${Math.min(until, settled)}::bigint FROM ${placesOfBook(viewer, book)} WHERE ${wholePlaces}`);
 };

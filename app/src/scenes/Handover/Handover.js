@@ -42,7 +42,7 @@ const Handover = () => {
     <Screen
       title="Handover"
       scroll={false}
-      actions={<Button saves small kind="header" label="Mark all read" disabled={!hasUnread} onPress={() => markAllRead(book, query.data[0].at)} />}
+      actions={<Button saves small kind="header" label="Mark all read" disabled={!hasUnread} onPress={() => markAllRead(book, query.data)} />}
       header={myGroups.length ? <PillTabs label="Book" options={options} value={chosen} onChange={setPicked} /> : null}
     >
       <PagedList
