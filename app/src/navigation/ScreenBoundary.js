@@ -8,7 +8,8 @@ const covered = Platform.select({ web: { visibility: 'hidden' } });
 const ScreenBoundary = ({ navigation, children }) => {
   const isFocused = useIsFocused();
   return (
-    <View role={isFocused ? 'main' : undefined} style={[{ flex: 1 }, !isFocused && covered]}>
+    // The role never changes: in a browser it picks the element, and a new element would start the screen afresh.
+    <View role="main" style={[{ flex: 1 }, !isFocused && covered]}>
       <ErrorBoundary onLeave={() => navigation.goBack()}>{children}</ErrorBoundary>
     </View>
   );

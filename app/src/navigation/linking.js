@@ -5,16 +5,11 @@ import { tabRoute } from './tabs';
 // Every stack can hold every screen, so an address names the screen alone.
 const config = { screens: Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])) };
 
-let keysGiven = 0;
-
-// Without a key of its own a route gets a new one whenever the browser's Back restores it, and its screen starts afresh.
-const keyed = (route) => ({ ...route, key: `${route.name}-opened-${(keysGiven += 1)}` });
-
 /** The navigation state that shows a screen in its own tab, with Back leading to that tab's start. */
 export const stateShowing = ({ name, params }) => {
   const { tab = name } = screens[name];
-  const routes = (tab === name ? [{ name, params }] : [{ name: tab }, { name, params }]).map(keyed);
-  return { routes: [keyed({ name: tabRoute(tab), state: { index: routes.length - 1, routes } })] };
+  const routes = tab === name ? [{ name, params }] : [{ name: tab }, { name, params }];
+  return { routes: [{ name: tabRoute(tab), state: { index: routes.length - 1, routes } }] };
 };
 
 export const linking = {
