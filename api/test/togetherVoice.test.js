@@ -46,10 +46,11 @@ beforeEach(async () => {
 test("staff cannot write or alter the client's voice", async () => {
   await device.write(wholeVisit());
   const before = await stored();
-  for (const [key, value] of Object.entries({ ...wholeVisit(), earlierAnswers: [], answeredAt: 1, writtenTogether: false })) {
+  for (const [key, value] of Object.entries({ ...wholeVisit(), earlierAnswers: [], answeredAt: 1, writtenTogether: true })) {
     await expect(addDraft(anna, caseId, { [key]: value })).rejects.toThrow('400');
     await expect(changeEntry(anna, entryId, { [key]: value })).rejects.toThrow('400');
   }
+  await expect(changeEntry(anna, entryId, { writtenTogether: false })).rejects.toThrow('400');
   expect((await anna.send('PATCH', '/together', { version: before.version, clientResponse: 'agreed' })).status).toBe(403);
   expect(await changeEntry(anna, entryId, { clientParticipated: false })).toEqual(before);
 

@@ -37,7 +37,8 @@ const saveWith = (password, save) =>
  * has been warned and `mayDiscard`. `tidy(token)` runs before their first screen.
  */
 export const unlockDevice = async (password, { opening, save, mayDiscard, tidy }) => {
-  if (save) await saveWith(password, save).catch((error) => (mayDiscard && error.code !== 'offline') || Promise.reject(error));
+  const mayGoOn = ({ code }) => mayDiscard && !['offline', 'wrong_password'].includes(code);
+  if (save) await saveWith(password, save).catch((error) => mayGoOn(error) || Promise.reject(error));
   const answer = await endLock({ password });
   await tidy?.(answer.token);
   beginStay(answer, opening);

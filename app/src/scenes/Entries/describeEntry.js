@@ -13,4 +13,6 @@ export const typeLabelOf = ({ type }) => entryEntity.fields.type.choices[type];
 
 export const canWriteEntries = (rights) => ['type', 'text'].every((key) => canWrite(rights, entryEntity, key));
 
+export const canWriteTogether = (rights) => canWriteEntries(rights) && canWrite(rights, entryEntity, 'clientParticipated');
+
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');

@@ -79,7 +79,9 @@ const CaseGoals = ({ theCase }) => {
           icon={mdiFlagOutline}
           message={ended.length ? 'No active goals.' : 'No goals yet.'}
           hint={mayAdd && 'Agree on what should be different, and add it as a goal.'}
-        />
+        >
+          {mayAdd && !isWide ? <Button kind="outlined" label="Set a goal" onPress={add.onPress} /> : null}
+        </Empty>
       )}
       {can(rights, actionEntity) ? (
         <Section

@@ -25,7 +25,9 @@ const RatingForm = ({ goal, onSaved, children }) => {
     ...Object.fromEntries(Object.entries(values).filter(([key]) => canWrite(rights, ratingEntity, key))),
   });
   const save = async ({ at, ...rating }) => {
-    await addRating(at && at !== initialValues.at ? { ...rating, at: instantOf(at, '12:00') } : rating);
+    // Either may be meant as now, in a form that stayed open over midnight.
+    const isEarlier = at && ![initialValues.at, today()].includes(at);
+    await addRating(isEarlier ? { ...rating, at: instantOf(at, '12:00') } : rating);
     toast(`Rated ${rating.value}.`);
     onSaved();
   };

@@ -9,7 +9,9 @@ const TogetherPreview = ({ route: { params = {} } }) => {
   const draft = entries.useOne(params.entryId, { staleTime: 0 });
   const caseId = params.entryId ? draft.data?.caseId : params.caseId;
   const offer = useOffer(caseId);
-  if (offer.data) return <PreviewForm offer={offer.data} caseId={caseId} draft={draft.data} occurredAt={Number(params.occurredAt) || undefined} />;
+  // A visit may begin before its appointment does.
+  const occurredAt = Number(params.occurredAt) < Date.now() ? Number(params.occurredAt) : undefined;
+  if (offer.data) return <PreviewForm offer={offer.data} caseId={caseId} draft={draft.data} occurredAt={occurredAt} />;
   return (
     <Screen closes title="Write together">
       <Loaded query={caseId ? offer : { ...draft, data: undefined }} />

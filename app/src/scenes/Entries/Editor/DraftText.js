@@ -31,7 +31,7 @@ const TextBox = memo(({ draft, placeholder, disabled, style, problem, edition, .
 
   return (
     <Column gap={6} style={style}>
-      {isHeld ? <Banner tone="grey" message="The client has answered this text." action={release} /> : null}
+      {isHeld ? <Banner tone="green" message="The client has answered this text." action={release} /> : null}
       <TextInput
         key={edition}
         multiline
@@ -45,7 +45,7 @@ const TextBox = memo(({ draft, placeholder, disabled, style, problem, edition, .
         style={{ flexGrow: 1, minHeight: 220, fontSize: 17, lineHeight: 25 }}
       />
       {problem ? <Text variant="small" color="danger" role="alert" children={problem} /> : null}
-      <Row gap={4}>
+      <Row gap={4} style={isHeld && { display: 'none' }}>
         {isWide ? null : <Icon path={mdiMicrophoneOutline} size={16} color="muted" />}
         <Text variant="small">
           {isWide ? 'Saved as a draft every 10 seconds. Ctrl or ⌘ with Enter saves as final.' : 'To dictate, tap the microphone on your keyboard'}

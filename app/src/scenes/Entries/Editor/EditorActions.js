@@ -2,11 +2,12 @@ import { mdiAccountMultiple, mdiTrashCanOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { hasClientVoice } from '../../../../../common/clientVoice.js';
 import { entryEntity } from '../../../../../common/entities/entries.js';
-import { can, canRemove } from '../../../../../common/rights.js';
+import { canRemove } from '../../../../../common/rights.js';
 import Button from '../../../components/Button';
 import { confirm } from '../../../services/dialogs';
 import { useRights } from '../../../services/signInState';
 import { useIsWide } from '../../../utils/theme';
+import { canWriteTogether } from '../describeEntry';
 
 /** The buttons in the editor's header. */
 const EditorActions = ({ draft, isDone }) => {
@@ -32,7 +33,7 @@ const EditorActions = ({ draft, isDone }) => {
   return (
     <>
       {isStored && canRemove(rights, entryEntity) ? <Button {...look} icon={mdiTrashCanOutline} label="Delete draft" onPress={remove} /> : null}
-      {caseId && !amendsId && !followsId && can(rights, 'entry.clientWords', 'write') ? (
+      {caseId && !amendsId && !followsId && canWriteTogether(rights) ? (
         <Button {...look} icon={mdiAccountMultiple} label="Write together" onPress={writeTogether} />
       ) : null}
     </>
