@@ -83,3 +83,15 @@ test('an appointment leads to an entry with its case and time', async ({ org, de
   await button(page, 'Save draft').click();
   await expect.poll(() => worker.get(`/entries?caseId=${caseId}`)).toMatchObject([{ occurredAt: start }]);
 });
+
+test('a date is typed or picked, reads the same way always, and is not guessed at', async ({ org, device }) => {
+  const page = await device(await org.addWorker(), '/time/record');
+  await fillInstant(page, 'Start', '9.3.2026', '230pm');
+  await input(page, 'End, date').fill('01/06/2026');
+  await expect(input(page, 'Start, date')).toHaveValue('9 Mar 2026');
+  await expect(input(page, 'Start, time')).toHaveValue('14:30');
+  await button(page, 'Choose a day for Start, date').click();
+  await expect(page.getByText('Is this 1 Jun 2026 or 6 Jan 2026?')).toBeVisible();
+  await button(page.getByRole('dialog'), 'Tue 10 March 2026').click();
+  await expect(input(page, 'Start, date')).toHaveValue('10 Mar 2026');
+});

@@ -1,8 +1,8 @@
 import { formatDate } from '../../../common/dates.js';
-import { formatMinutes } from '../../../common/workingTime.js';
+import { formatMinutes, totalMinutesOf } from '../../../common/workingTime.js';
 import { dateIn, formatInstantIn, timeIn } from '../utils/zonedTime.js';
 import { signatureBlock } from './clientVoicePdf.js';
-import { dotted, facts, heading, rule, table, together } from './pdf/index.js';
+import { dotted, facts, heading, rule, space, table, together } from './pdf/index.js';
 
 // A field that the reader may not see is missing, and then prints nothing.
 const shown = (value, format) => (value === undefined || value === null ? undefined : format(value));
@@ -31,10 +31,11 @@ const recordsTable = ({ records = [], totalMinutes }, timeZone) => {
 };
 
 /** The document for a proof and its case, both as the viewer may see them. */
-export const proofDocument = (viewer, proof, { clientName }) => {
+export const proofDocument = (viewer, proof, { clientName, birthDate }) => {
   const { timeZone } = viewer.organisation;
   const moment = (instant) => shown(instant, () => formatInstantIn(instant, timeZone));
   const period = [proof.periodFrom, proof.periodTo].filter(Boolean).map(formatDate).join(' – ');
+  const specialistMinutes = totalMinutesOf(proof.records?.filter(({ specialist }) => specialist) ?? []);
   const confirmation = proof.state === 'signed' ? 'Not yet confirmed' : dotted(proof.confirmedByName, moment(proof.confirmedAt));
 
   return {
@@ -42,10 +43,15 @@ export const proofDocument = (viewer, proof, { clientName }) => {
     subtitle: dotted(clientName, period),
     fileName: ['Proof of service', proof.periodFrom, proof.periodTo].filter(Boolean).join(' '),
     blocks: [
-      facts([['Total', shown(proof.totalMinutes, formatMinutes)]]),
+      facts([
+        ['Date of birth', shown(birthDate, formatDate)],
+        ['Total', shown(proof.totalMinutes, formatMinutes)],
+        ['Specialist service', shown(specialistMinutes || null, formatMinutes)],
+      ]),
+      space(8),
       recordsTable(proof, timeZone),
       together([
-        proof.signature && [heading("Client's signature", { level: 3 }), signatureBlock(proof.signature), rule()],
+        proof.signature && [heading("Client's signature", { level: 3 }), signatureBlock(proof.signature), rule(), space(6)],
         facts([
           ['Signed', moment(proof.signedAt)],
           ['Confirmed', confirmation],

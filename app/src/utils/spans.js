@@ -23,8 +23,9 @@ export const usualHourOn = (date = today()) => {
   return { start, end: start + HOUR };
 };
 
-/** "4 Jan – 10 Jan" */
-export const formatPeriod = (first, last) => [first, last].filter(Boolean).map(formatShortDate).join(' – ');
+/** "4–10 Jan" or "25 Jan – 7 Feb" */
+export const formatPeriod = (first, last) =>
+  first.slice(0, 7) === last.slice(0, 7) ? `${Number(first.slice(8))}–${formatShortDate(last)}` : [first, last].map(formatShortDate).join(' – ');
 
 /** "Mon 11 Jan" */
 export const formatWeekday = (date) => `${dayjs(date).format('ddd')} ${formatShortDate(date)}`;

@@ -10,6 +10,8 @@ import { cases } from '../../queries/cases';
 import { useRights } from '../../services/signInState';
 import WriteTogetherButton from '../Together/WriteTogetherButton';
 
+const sharing = { flexGrow: 1 };
+
 /** One of an appointment's cases, with the ways to document it. `when` holds the entry's `occurredAt`, if it is known. */
 const AppointmentCase = ({ appointmentId, summary: { id, clientName = 'Client' }, when }) => {
   const navigation = useNavigation();
@@ -26,15 +28,15 @@ const AppointmentCase = ({ appointmentId, summary: { id, clientName = 'Client' }
         onPress={() => navigation.navigate('Case', { caseId: id })}
       />
       {mayWrite ? (
-        <Row style={{ paddingHorizontal: 12, paddingBottom: 12 }}>
+        <Row wrap style={{ paddingHorizontal: 12, paddingBottom: 12 }}>
           <Button
-            grow
+            style={sharing}
             kind="outlined"
             icon={mdiPencilPlusOutline}
             label="Write entry"
             onPress={() => navigation.navigate('EntryEditor', { caseId: id, appointmentId, ...when })}
           />
-          <WriteTogetherButton grow kind="outlined" theCase={theCase} {...when} />
+          <WriteTogetherButton style={sharing} kind="outlined" theCase={theCase} {...when} />
         </Row>
       ) : null}
     </Card>

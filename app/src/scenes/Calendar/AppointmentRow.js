@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
@@ -6,6 +7,9 @@ import Text from '../../components/Text';
 import { formatSpan, startsOn } from '../../utils/spans';
 import { dateOf, formatTime } from '../../utils/time';
 import AppointmentTag from './AppointmentTag';
+
+// On a narrower screen the tag would leave the words only a few letters to a line.
+const TAG_BESIDE_FROM = 360;
 
 const clientsOf = ({ cases = [] }) => (cases.length > 2 ? `${cases.length} clients` : cases.map(({ clientName }) => clientName).join(', '));
 
@@ -23,6 +27,9 @@ const AppointmentRow = ({ appointment, date, stacked, withStaff }) => {
   const [from, until] = date ? timesOn(date, appointment) : [];
   const staff = withStaff && participants?.map(({ name }) => name).join(', ');
   const details = [clientsOf(appointment), groupName, resourceName, staff].filter(Boolean).join(' · ');
+  const { width, fontScale } = useWindowDimensions();
+  const isTagBelow = stacked || width < TAG_BESIDE_FROM * fontScale;
+  const tag = <AppointmentTag appointment={appointment} />;
   const isCancelled = state === 'cancelled';
 
   const words = (
@@ -31,7 +38,8 @@ const AppointmentRow = ({ appointment, date, stacked, withStaff }) => {
         {title}
       </Text>
       {!date && appointment.start !== undefined ? <Text variant="small" children={formatSpan(appointment)} /> : null}
-      {details ? <Text variant="small" children={details} /> : null}
+      {details ? <Text variant="small" numberOfLines={stacked ? 5 : 3} children={details} /> : null}
+      {isTagBelow ? <Row style={{ marginTop: 4 }} children={tag} /> : null}
     </Column>
   );
 
@@ -44,7 +52,6 @@ const AppointmentRow = ({ appointment, date, stacked, withStaff }) => {
         <>
           <Text variant="small" bold color="text" children={[from, until].filter(Boolean).join('–')} />
           {words}
-          <Row children={<AppointmentTag appointment={appointment} />} />
         </>
       ) : (
         <Row gap={12}>
@@ -55,7 +62,7 @@ const AppointmentRow = ({ appointment, date, stacked, withStaff }) => {
             </Column>
           ) : null}
           {words}
-          <AppointmentTag appointment={appointment} />
+          {isTagBelow ? null : tag}
         </Row>
       )}
     </Card>

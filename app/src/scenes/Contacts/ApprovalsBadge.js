@@ -1,9 +1,6 @@
-import Tag from '../../components/Tag';
+import CountTag from '../../components/CountTag';
 import { useRequestCount } from '../../queries/contactGrants';
 
-const ApprovalsBadge = () => {
-  const count = useRequestCount();
-  return count ? <Tag tone="red" label={String(count)} /> : null;
-};
+const ApprovalsBadge = () => <CountTag count={useRequestCount()} />;
 
 export default ApprovalsBadge;

@@ -32,7 +32,7 @@ const confirmLeavingOut = (count) =>
     action: 'Import the rest',
   });
 
-const ContactImport = ({ route }) => {
+const ContactImport = ({ route, navigation }) => {
   const caseId = route.params?.caseId;
   const clientName = cases.useOne(caseId).data?.clientName;
   const draft = useImportPreview(caseId);
@@ -44,7 +44,8 @@ const ContactImport = ({ route }) => {
     if (skipProblems && !(await confirmLeavingOut(preview.counts.problem))) return;
     const { counts } = await runImport(file, { ...choices, skipProblems: String(skipProblems) });
     draft.clear();
-    toast(`Imported ${describeImport(counts.new, counts.cases)}.`);
+    const next = counts.cases ? { action: 'Assign staff', onPress: () => navigation.navigate('CaseRegister') } : undefined;
+    toast(`Imported ${describeImport(counts.new, counts.cases)}.`, next);
   };
 
   const footer = preview && (

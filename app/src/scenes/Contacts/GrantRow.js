@@ -27,7 +27,7 @@ const GrantRow = ({ grant, selected, onSelect, actions }) => {
               <Text variant="small">{statusOf(grant)}</Text>
             </>
           )}
-          {reason ? <Text style={onSelect && { paddingLeft: 34 }}>“{reason}”</Text> : null}
+          {reason ? <Text style={onSelect && { paddingLeft: 34 }}>“{reason.trim()}”</Text> : null}
         </Column>
         {actions ? <Row>{actions}</Row> : null}
       </Row>

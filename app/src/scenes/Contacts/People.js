@@ -28,7 +28,7 @@ const People = () => {
       header={
         <SearchInput
           label="Search people"
-          placeholder="Name, role, organisation or number"
+          placeholder="Name, role or number"
           value={typed}
           onChange={setTyped}
           style={{ maxWidth: READABLE_WIDTH }}

@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import colors from '../../utils/colors';
 import CallButton from './CallButton';
-import { dotted, nameOf, summaryOf } from './describePerson';
+import { nameOf, summaryOf } from './describePerson';
 import { useJustChanged } from './useJustChanged';
 
 const highlight = { backgroundColor: colors.tint };
@@ -18,7 +18,7 @@ const PersonRow = ({ person, withCase, brief }) => {
     person.kind === 'client'
       ? navigation.navigate(person.isMember ? 'Case' : 'ContactsOfCase', { caseId: person.caseId })
       : navigation.navigate('Contact', { contactId: person.id });
-  const lines = [summaryOf(person, withCase), !brief && dotted(person.organisation, person.phone ?? person.secondPhone), justChanged];
+  const lines = [summaryOf(person, withCase), !brief && person.organisation, !brief && (person.phone ?? person.secondPhone), justChanged];
 
   return (
     <Card rows style={justChanged && highlight}>

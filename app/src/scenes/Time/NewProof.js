@@ -16,7 +16,7 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { handOverForSigning } from '../../queries/proofs';
-import { timeRecords } from '../../queries/timeRecords';
+import { submitTime, timeRecords } from '../../queries/timeRecords';
 import { dateOf, today } from '../../utils/time';
 import SavedPasswordWarning from '../Together/SavedPasswordWarning';
 import ProofRecords from './ProofRecords';
@@ -36,12 +36,16 @@ const NewProof = ({ caseId, clientName, initialPeriod }) => {
 
   const renderRecords = (all) => {
     const records = all.filter(({ state }) => state === 'submitted');
-    const openCount = all.filter(({ state }) => state === 'open').length;
+    const open = all.filter(({ state }) => state === 'open');
     const isTooLong = records.length > limits.listItems;
     return (
       <>
-        {openCount ? (
-          <Banner tone="grey" message={`Left out: ${countOf(openCount, 'record')} of yours that you have not submitted under Time.`} />
+        {open.length ? (
+          <Banner
+            tone="grey"
+            message={`Left out: ${countOf(open.length, 'record')} of yours that you have not submitted.`}
+            action={<Button small saves kind="text" label="Submit" onPress={() => submitTime(open)} />}
+          />
         ) : null}
         {isTooLong ? <Banner message={`A proof holds up to ${limits.listItems} records. Choose a shorter period.`} /> : null}
         {records.length ? null : <Card children={<Text color="muted">No submitted time is waiting for a proof in this period.</Text>} />}

@@ -30,7 +30,7 @@ const renderProof = (proof) => {
       <Section title="Signature">
         <Card outlined>
           {signature ? <Signature strokes={signature} label="The client's signature" style={{ maxWidth: 320 }} /> : null}
-          {signedAt ? <Text variant="small">Signed {formatInstant(signedAt)}</Text> : null}
+          {signedAt ? <Text variant="small">Signed · {formatInstant(signedAt)}</Text> : null}
           {confirmedAt ? <Text variant="small" children={`Confirmed by ${confirmedByName} · ${formatInstant(confirmedAt)}`} /> : null}
         </Card>
       </Section>
