@@ -8,7 +8,7 @@ import { inTransaction } from '../../db/transaction.js';
 import { badInput } from '../../errors.js';
 import { checkGrants } from '../contactGrants.js';
 import { publishImport } from './publishImport.js';
-import { DEFAULT_ROLE, planImport, stateOfRegister } from './planImport.js';
+import { DEFAULT_ROLE, planImport, stateOfCases } from './planImport.js';
 import { readInThread } from './readInThread.js';
 import { lockImports, storeImport } from './storeImport.js';
 
@@ -52,15 +52,15 @@ const refuseIfUnclear = ({ questions }, rows, skipProblems) => {
 export const importContacts = async (viewer, path, { preview, caseId, skipProblems, ...answers }) => {
   await requireAllowed(viewer, caseId);
   const file = await readInThread(path, { ...answers, isForOneCase: Boolean(caseId), country: viewer.organisation.country, today: viewer.today });
-  // Planned before the transaction, which holds up everyone on the embedded database, and again inside it only if it has to be.
-  const plannedOn = await stateOfRegister();
-  const plan = await planImport(viewer, file.rows, caseId);
-  if (preview) return describe(file, plan);
+  if (preview) return describe(file, await planImport(viewer, file.rows, caseId));
 
+  // Planned before the transaction, which holds up everyone on the embedded database, and again inside it only if it has to be.
+  const plannedOn = await stateOfCases(caseId);
+  const plan = await planImport(viewer, file.rows, caseId);
   const { rows, record } = await inTransaction(async () => {
     await lockImports();
     await requireAllowed(viewer, caseId);
-    const planned = plannedOn === (await stateOfRegister()) ? plan : await planImport(viewer, file.rows, caseId);
+    const planned = plannedOn === (await stateOfCases(caseId)) ? plan : await planImport(viewer, file.rows, caseId);
     refuseIfUnclear(file, planned, skipProblems);
     const added = planned.filter(({ outcome }) => outcome === 'new');
     return { rows: planned, record: added.length ? await storeImport(viewer, added, caseId) : null };

@@ -5,7 +5,7 @@ import { importedFields } from '../../../../common/importColumns.js';
 import { redact } from '../../../../common/rights.js';
 import { foldedWords } from '../../../../common/text.js';
 import { requireWritable } from '../../access/checks.js';
-import { sql } from '../../db/sql.js';
+import { allOf, identifier, sql } from '../../db/sql.js';
 import { groupBy } from '../../utils/groupBy.js';
 import { inSlices } from '../../utils/inSlices.js';
 import { significantDigits } from '../../utils/phoneNumbers.js';
@@ -85,8 +85,9 @@ export const planImport = async (viewer, fileRows, caseId) => {
   return planned;
 };
 
-/** Differs once any case or contact has been added, changed or removed, and with it perhaps the plan. */
-export const stateOfRegister = async () => {
-  const summary = sql`concat_ws(' ', count(*), sum(version), max("createdAt"))`;
-  return (await sql`SELECT (SELECT ${summary} FROM cases) || ', ' || (SELECT ${summary} FROM contacts) AS state`.first()).state;
+/** Differs once the case or, without one, any case has been added, changed or removed, or one of its contacts. The plan may then differ too. */
+export const stateOfCases = async (caseId) => {
+  const summaryOf = (table, key) =>
+    sql`SELECT concat_ws(' ', count(*), sum(version), max("createdAt")) FROM ${identifier(table)} WHERE ${allOf(caseId && sql`${identifier(key)} = ${caseId}`)}`;
+  return (await sql`SELECT (${summaryOf('cases', 'id')}) || ', ' || (${summaryOf('contacts', 'caseId')}) AS state`.first()).state;
 };

@@ -68,7 +68,7 @@ const Contact = ({ route, navigation }) => {
         <ContactFacts contact={contact} highlighted={justChanged} />
         {justChanged ? <Banner role="status" tone="green" message={justChanged} /> : null}
         {mayAsk ? <ApprovalCard caseId={contact.caseId} grant={grant} /> : null}
-        <ContactActions contact={contact} mayArchive={mayArchive} />
+        <ContactActions id={contactId} caseId={contact.caseId} isMember={contact.isMember} mayArchive={mayArchive && !contact.archived} />
       </Column>
       <ContactChanges contact={settled ?? contact} />
     </Screen>

@@ -1,6 +1,6 @@
 import { mdiArchiveArrowDownOutline, mdiContentCopy, mdiFolderAccountOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { contactEntity } from '../../../../common/entities/contacts.js';
 import { can } from '../../../../common/rights.js';
 import Button from '../../components/Button';
@@ -10,8 +10,7 @@ import { toast } from '../../services/dialogs';
 import { useRights } from '../../services/signInState';
 import CopyTargetDialog from './CopyTargetDialog';
 
-const ContactActions = ({ contact, mayArchive }) => {
-  const { id, caseId, isMember } = contact;
+const ContactActions = ({ id, caseId, isMember, mayArchive }) => {
   const navigation = useNavigation();
   const rights = useRights();
   const [isCopying, setIsCopying] = useState(false);
@@ -31,12 +30,10 @@ const ContactActions = ({ contact, mayArchive }) => {
       {can(rights, contactEntity, 'write') ? (
         <Button small kind="text" icon={mdiContentCopy} label="Copy to another case" onPress={() => setIsCopying(true)} />
       ) : null}
-      {mayArchive && !contact.archived ? (
-        <Button small saves kind="text" icon={mdiArchiveArrowDownOutline} label="Archive" onPress={archive} />
-      ) : null}
-      {isCopying ? <CopyTargetDialog contact={contact} onClose={() => setIsCopying(false)} /> : null}
+      {mayArchive ? <Button small saves kind="text" icon={mdiArchiveArrowDownOutline} label="Archive" onPress={archive} /> : null}
+      {isCopying ? <CopyTargetDialog contact={{ id, caseId }} onClose={() => setIsCopying(false)} /> : null}
     </Row>
   );
 };
 
-export default ContactActions;
+export default memo(ContactActions);

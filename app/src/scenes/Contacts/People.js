@@ -1,5 +1,4 @@
 import { mdiAccountSearchOutline, mdiContactsOutline } from '@mdi/js';
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import Empty from '../../components/Empty';
 import SearchInput from '../../components/inputs/SearchInput';
@@ -13,8 +12,7 @@ import PersonRow from './PersonRow';
 const People = () => {
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
-  // While a contact covers the list, its reload would only delay that contact's.
-  const query = usePeople(search, { enabled: useIsFocused() });
+  const query = usePeople(search);
   const empty = search ? (
     <Empty icon={mdiAccountSearchOutline} message="Nobody matches." hint="Try part of a name, a role, an organisation or a phone number." />
   ) : (
