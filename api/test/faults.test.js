@@ -43,6 +43,12 @@ beforeAll(async () => {
   caseId = (await org.addCase([signedIn])).id;
 });
 
+// The other files' servers hash cheaply, so this is the one that shows the real cost.
+test('a stolen disk gives passwords only as Argon2id hashes of 19 MiB and two passes', async () => {
+  const [{ passwordHash }] = await server.sql('SELECT "passwordHash" FROM users');
+  expect(passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
+});
+
 test('an upload that is cut off half way leaves nothing behind', async () => {
   (await beginUpload()).request.destroy();
   await eventually(() => !incoming().length, 'the half file to go');

@@ -3,6 +3,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
+import http from 'node:http';
 import https from 'node:https';
 import { buffer } from 'node:stream/consumers';
 import which from 'which';
@@ -23,6 +24,7 @@ const { newFolder, start } = useInstallations();
   let caseId;
   let proxy;
   let port;
+  let plainSocket;
   let tls;
 
   const call = async (method, path, { body, headers, localAddress } = {}) => {
@@ -41,10 +43,12 @@ const { newFolder, start } = useInstallations();
     execFileSync('openssl', certificate.split(' '), { cwd: folder, stdio: 'ignore' });
     tls = { ca: fs.readFileSync(`${folder}/fullchain.pem`) };
     port = await freePort();
+    plainSocket = `${folder}/http`;
 
     const site = fs
       .readFileSync('docs/running-a-server.md', 'utf8')
       .match(/```nginx\n([^`]+)```/)[1]
+      .replace('listen 80', `listen unix:${plainSocket}`)
       .replace('listen 443', `listen 127.0.0.1:${port}`)
       .replace('http://127.0.0.1:3000', org.server.url)
       .replaceAll('/etc/letsencrypt/live/files.example.org', folder);
@@ -57,6 +61,11 @@ const { newFolder, start } = useInstallations();
     await eventually(() => call('GET', '/health').catch(() => null), 'nginx');
   });
   afterAll(() => proxy.kill('SIGKILL'));
+
+  test('plain HTTP leads to HTTPS', async () => {
+    const [response] = await once(http.get({ socketPath: plainSocket, path: '/cases', agent: false }), 'response');
+    expect([response.resume().statusCode, response.headers.location]).toEqual([301, 'https://files.example.org/cases']);
+  });
 
   test('live events arrive over TLS', async () => {
     const socket = new WebSocket(`wss://127.0.0.1:${port}/api/live`, ['bearer', worker.token], tls);

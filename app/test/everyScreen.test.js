@@ -12,6 +12,8 @@ import { openApp, press, type } from './support/app';
 
 jest.setTimeout(240_000);
 
+const DAY_BUTTON = /^\w{3} \d+ \w+ \d{4}/;
+
 let server;
 let anna;
 /** A record of the demo for each parameter that a screen's address can have. */
@@ -84,6 +86,18 @@ test("every screen and every part of a case draws the demo's data", async () => 
       logged: logged.mock.calls,
     }).toEqual({ name, hasTitle: true, hasCrashed: false, failures: [], logged: [] });
   }
+});
+
+test('the calendar draws its week and its month', async () => {
+  await openApp({ server }, anna);
+  await press('Calendar', 'link');
+  await press('Day', 'tab');
+  await waitFor(() => {
+    layOut();
+    expect(screen.getAllByRole('button', { name: DAY_BUTTON }).length).toBeGreaterThanOrEqual(7);
+  });
+  await press(/Go to a date$/);
+  await waitFor(() => expect(screen.getAllByRole('button', { name: DAY_BUTTON }).length).toBeGreaterThanOrEqual(28));
 });
 
 test('a question from a dialog is shown inside it, as iOS shows no Modal beside an open one', async () => {

@@ -31,11 +31,8 @@ const isDue = async () => {
 // Old archives go only once a new one is whole, and those made by hand never do.
 const removeOldArchives = async (newest) => {
   const older = (await fs.readdir(config.backupDir)).filter((name) => /^nightly-[\dT-]+Z\.tar$/.test(name) && name !== path.basename(newest));
-  for (const name of older
-    .sort()
-    .reverse()
-    .slice(config.backupsKept - 1))
-    await fs.rm(path.join(config.backupDir, name));
+  const newestFirst = older.sort().reverse();
+  for (const name of newestFirst.slice(config.backupsKept - 1)) await fs.rm(path.join(config.backupDir, name));
 };
 
 export const run = async ({ signal }) => {
