@@ -19,7 +19,7 @@ const photoOf = ({ uri, fileName = '', fileSize, type }, index, all) => {
   return { name: `${stem}.${mime === 'image/jpeg' ? 'jpg' : mime.split('/')[1]}`, mime, size: fileSize, source, release: holdCopy(source) };
 };
 
-/** Large photos are shrunk, and HEIC becomes JPEG. A refusal of access fails with the code 'permission'. */
+/** Large photos are shrunk. HEIC becomes JPEG, except a small one on Android. A refusal of access fails with the code 'permission'. */
 export const pickPhotos = () =>
   whilePicking(async () => {
     const { assets = [], errorCode } = await launchImageLibrary({
