@@ -8,6 +8,8 @@ import { notFound } from '../errors.js';
 import { identify } from './identify.js';
 import { requireStorable } from './storable.js';
 
+const DEADLOCK = '40P01';
+
 const parseJson = express.json({ limit: limits.jsonBytes });
 
 const readBody = (request, response) =>
@@ -25,8 +27,11 @@ const parseIds = (params) =>
   );
 
 // Two copies of one create can both find nothing stored. The loser then trips over the id or over a rule that the winner
-// has just used up. It runs again, and is answered as a repeat.
-const mayHaveLostRace = (error, sent) => (error.original ?? error).constraint?.endsWith('_pkey') || (error.status === 409 && Boolean(sent?.id));
+// has just used up. It runs again, and is answered as a repeat. The loser of a deadlock runs again too.
+const mayHaveLostRace = (error, sent) => {
+  const { constraint, code } = error.original ?? error;
+  return constraint?.endsWith('_pkey') || code === DEADLOCK || (error.status === 409 && Boolean(sent?.id));
+};
 
 const handlerOf = (method, options, work) => {
   const changes = method !== 'get';

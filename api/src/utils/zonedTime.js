@@ -1,10 +1,7 @@
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
-import utc from 'dayjs/plugin/utc.js';
-import { addDays, formatDate } from '../../../common/dates.js';
+import { addDays, formatDate, HOUR, MINUTE } from '../../../common/dates.js';
 
-dayjs.extend(utc);
-dayjs.extend(timezone);
+// Every zone is a multiple of this away from UTC.
+const OFFSET_STEP = 15 * MINUTE;
 
 // Making a formatter costs far more than using one. The Swedish format is 'YYYY-MM-DD HH:mm'.
 const formatters = new Map();
@@ -20,7 +17,17 @@ export const timeIn = (instant, timeZone) => wallClock(instant, timeZone).slice(
 /** "6 Jan 2027, 14:00" */
 export const formatInstantIn = (instant, timeZone) => `${formatDate(dateIn(instant, timeZone))}, ${timeIn(instant, timeZone)}`;
 
-export const startOfDate = (date, timeZone) => dayjs.tz(date, timeZone).valueOf();
+/** Found by halving, because where the clocks change at midnight there are two of those, or none. */
+export const startOfDate = (date, timeZone) => {
+  const midnightInUtc = Date.parse(date);
+  let [before, within] = [midnightInUtc - 16 * HOUR, midnightInUtc + 16 * HOUR];
+  while (within - before > OFFSET_STEP) {
+    const middle = (before + within) / 2;
+    if (Date.parse(dateIn(middle, timeZone)) < midnightInUtc) before = middle;
+    else within = middle;
+  }
+  return within;
+};
 
 /** The first instant after the date, so that a period includes its last day. */
 export const endOfDate = (date, timeZone) => startOfDate(addDays(date, 1), timeZone);
