@@ -61,7 +61,7 @@ const Contact = ({ route, navigation }) => {
             tone="grey"
             icon={mdiArchiveOutline}
             message="This contact is archived."
-            action={mayArchive ? <Button small saves kind="text" label="Restore" onPress={() => contacts.act(contactId, 'restore')} /> : null}
+            action={mayArchive ? <Button small saves kind="outlined" label="Restore" onPress={() => contacts.act(contactId, 'restore')} /> : null}
           />
         ) : null}
         <CallingRestriction contact={contact} />

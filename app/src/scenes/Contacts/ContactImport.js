@@ -88,7 +88,7 @@ const ContactImport = ({ route, navigation }) => {
         <Banner
           role="alert"
           message={error.message}
-          action={error.status ? null : <Button small kind="text" label="Try again" onPress={draft.readAgain} />}
+          action={error.status ? null : <Button small kind="outlined" label="Try again" onPress={draft.readAgain} />}
         />
       ) : null}
       {preview ? <ImportPreview {...draft} /> : null}

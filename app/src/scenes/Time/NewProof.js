@@ -44,7 +44,7 @@ const NewProof = ({ caseId, clientName, initialPeriod }) => {
           <Banner
             tone="grey"
             message={`Left out: ${countOf(open.length, 'record')} of yours that you have not submitted.`}
-            action={<Button small saves kind="text" label="Submit" onPress={() => submitTime(open)} />}
+            action={<Button small saves kind="outlined" label="Submit" onPress={() => submitTime(open)} />}
           />
         ) : null}
         {isTooLong ? <Banner message={`A proof holds up to ${limits.listItems} records. Choose a shorter period.`} /> : null}
