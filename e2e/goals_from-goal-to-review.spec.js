@@ -70,7 +70,7 @@ test('a worker goes from a new goal to a filed review report', async ({ org, dev
   await tab(page, 'Goals').click();
   await button(page, 'Review report').click();
   await button(page, 'New review report').click();
-  await expect(input(page, 'From')).toHaveValue(new RegExp(`^(${day(-20)}|${formatDate(day(-20))})$`));
+  await expect(input(page, 'From')).toHaveValue(formatDate(day(-20)));
   await expect(checkbox(page, 'Anna Keller')).toHaveText([/Four days at school/]);
   await checkbox(page, 'Anna Keller').click();
   await input(page, "Worker's assessment").fill('Attendance is rising.');
