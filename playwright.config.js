@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/browser.js';
+import { findTestBrowser } from './scripts/findBrowser.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -9,7 +10,13 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
-  use: { launchOptions, locale: 'en-GB', timezoneId: 'Europe/Berlin', actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: { ...launchOptions, executablePath: findTestBrowser() },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
   // Every test runs at a phone's size; those tagged @wide run at a desktop's too, and those tagged @desktop only there.
   projects: [
     { name: 'phone', grepInvert: /@desktop/, use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
