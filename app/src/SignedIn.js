@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import Navigator from './navigation/Navigator';
 import { refreshOnLiveEvents } from './queries/refresh';
@@ -6,6 +6,7 @@ import FirstPassword from './scenes/Account/FirstPassword';
 import Lock from './scenes/Account/Lock';
 import CallDialog from './scenes/Contacts/CallDialog';
 import PushListener from './scenes/Contacts/PushListener';
+import HeadStart from './scenes/Home/HeadStart';
 import { connectLive } from './services/live';
 import { signInState } from './services/signInState';
 
@@ -23,13 +24,13 @@ const SignedIn = () => {
   useEffect(refreshOnLiveEvents, []);
   useEffect(() => (isWorking ? connectLive() : holdBackKey()), [isWorking]);
 
-  // Someone whose password was reset while the app was locked must find their unsaved text afterwards.
-  const hasWorked = useRef(false);
-  hasWorked.current ||= isWorking;
+  // Once there, the navigator stays: someone whose password was reset while the app was locked must find their unsaved text afterwards.
+  const [hasStarted, setHasStarted] = useState(false);
+  const screens = hasStarted ? <Navigator opening={opening} /> : isWorking && <HeadStart onAsked={setHasStarted} />;
 
   return (
     <>
-      <View style={{ flex: 1, display: isWorking ? 'flex' : 'none' }}>{hasWorked.current ? <Navigator opening={opening} /> : null}</View>
+      <View style={{ flex: 1, display: isWorking ? 'flex' : 'none' }}>{screens}</View>
       {isWorking ? <PushListener /> : isLocked ? <Lock /> : <FirstPassword />}
       {isWorking ? <CallDialog /> : null}
     </>

@@ -27,3 +27,14 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A veil over whatever colour the control has. */
+@media (hover: hover) {
+  [data-touchable]:not([aria-disabled]):hover {
+    background-image: linear-gradient(#80808020 0 0);
+  }
+}
+
+[data-touchable]:not([aria-disabled]):active {
+  background-image: linear-gradient(#80808048 0 0);
+}

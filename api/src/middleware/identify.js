@@ -3,6 +3,7 @@ import { HOUR } from '../../../common/dates.js';
 import { forbidden, notSignedIn } from '../errors.js';
 import { loadViewer } from '../services/signIns.js';
 import { tokenKey } from '../services/tokens.js';
+import { remember } from '../utils/remember.js';
 
 const bearerToken = new Strategy(
   {
@@ -16,10 +17,14 @@ const bearerToken = new Strategy(
 );
 
 // The strategy is called directly, so that requests and socket handshakes are checked by the same code.
-const claimsOf = (request) =>
+const verify = (authorization) =>
   new Promise((resolve, reject) => {
-    Object.assign(Object.create(bearerToken), { success: resolve, fail: () => resolve(null), error: reject }).authenticate(request);
+    const answers = { success: resolve, fail: () => resolve(null), error: reject };
+    Object.assign(Object.create(bearerToken), answers).authenticate({ headers: { authorization } });
   });
+
+// Only the signature's check is remembered. Whether the sign-in still holds is asked every time.
+const claimsOf = remember(verify);
 
 /** Who may call a route. `graceMs` is how long after its end a limited token still counts: a tablet may sleep during a visit. */
 const callers = {
@@ -32,7 +37,7 @@ const callers = {
 
 export const identify = async (request, who) => {
   const accepts = callers[who];
-  const claims = await claimsOf(request);
+  const claims = await claimsOf(request.headers.authorization);
   const viewer = claims && (await loadViewer(claims.sid));
   if (!viewer) throw notSignedIn();
   if (claims.exp * 1000 + (viewer.limitedTo ? (accepts.graceMs ?? 0) : 0) <= Date.now()) {

@@ -90,6 +90,8 @@ export const startServer = async (settings = {}, { execArgv = [] } = {}) => {
     seedDemo: ask('seedDemo'),
     /** Calls a function of disk.js in the server. */
     disk: ask('disk'),
+    /** From the last request's arrival until its answer was sent. */
+    lastRequestMs: ask('lastRequestMs'),
     memory: ask('memory'),
     stop: async (signal = 'SIGKILL') => {
       isStopping = true;

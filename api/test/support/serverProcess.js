@@ -1,10 +1,17 @@
 // The real server, with a channel through which a test can look behind the API.
+import { subscribe } from 'node:diagnostics_channel';
 import { routeTable } from '../../src/app.js';
 import { sequelize } from '../../src/db/sequelize.js';
 import { startServer } from '../../src/server.js';
 import * as disk from './disk.js';
 
 const realNow = Date.now;
+
+let lastRequestMs;
+subscribe('http.server.request.start', ({ response }) => {
+  const start = performance.now();
+  response.once('finish', () => (lastRequestMs = performance.now() - start));
+});
 
 const nameOf = ({ method, path }) => `${method.toUpperCase()} ${path}`;
 const keysOf = (schema) => Object.keys(schema?.shape ?? {});
@@ -25,6 +32,7 @@ const requests = {
     return { people, password, cases, groups };
   },
   disk: (name, ...parameters) => disk[name](...parameters),
+  lastRequestMs: () => lastRequestMs,
   memory: () => {
     globalThis.gc?.();
     return process.memoryUsage();

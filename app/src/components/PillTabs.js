@@ -10,7 +10,16 @@ import Touchable from './Touchable';
 const PillTabs = ({ label, options, value, onChange, fill, onSheet, disabled }) => {
   const scroller = useRef();
   const offsets = useRef({});
-  const reveal = useCallback((animated) => scroller.current?.scrollTo({ x: Math.max(0, (offsets.current[value] ?? 0) - 110), animated }), [value]);
+  const revealed = useRef(0);
+  // Scrolling makes a browser lay the page out, so it is left alone while the first tabs are the ones in view.
+  const reveal = useCallback(
+    (animated) => {
+      const x = Math.max(0, (offsets.current[value] ?? 0) - 110);
+      if (x || revealed.current) scroller.current?.scrollTo({ x, animated });
+      revealed.current = x;
+    },
+    [value]
+  );
   useEffect(() => {
     reveal(true);
   }, [reveal]);

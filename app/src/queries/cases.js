@@ -16,6 +16,8 @@ export const useStatusFilter = (status) => (can(useRights(), 'case.status') ? { 
 /** My cases, with what has been written in them kept up to date. */
 export const useMyCases = (params, options) => cases.usePages(params, { events: [...events, 'entry.changed'], ...options });
 
+export const useMyOpenCases = () => useMyCases(useStatusFilter('open'), { enabled: can(useRights(), caseEntity) });
+
 /** A case. One that is already in a list is shown from there while it is fetched. */
 export const useCase = (caseId) => {
   const queryClient = useQueryClient();

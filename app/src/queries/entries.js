@@ -9,7 +9,7 @@ import { refresh } from './refresh';
 export const entries = recordsAt('/entries', entryEntity, ['entry.changed', 'goal.changed', 'file.changed']);
 
 /** Final originals, each with its amendments inside. */
-export const finalEntries = { state: 'final', amendments: false, limit: 30 };
+export const finalEntries = { state: 'final', amendments: false, limit: 20 };
 
 // A `file` is `{ caseId }` or `{ groupId }`.
 export const useMyDrafts = (file) =>

@@ -11,8 +11,8 @@ const caseForms = recordsAt('/case-fields', caseFormEntity, events);
 /** The one record that lists the organisation's own case fields. */
 export const caseForm = {
   entity: caseFormEntity,
-  useOne: () => useData('/case-fields', undefined, { events, staleTime: Infinity }),
+  useOne: (id, options) => useData('/case-fields', undefined, { events, staleTime: Infinity, ...options }),
   patch: (base, changes) => caseForms.written(patchRecord(caseFormEntity, '/case-fields', base, changes)),
 };
 
-export const useCaseFields = () => caseForm.useOne().data?.fields ?? [];
+export const useCaseFields = (options) => caseForm.useOne(undefined, options).data?.fields ?? [];

@@ -1,6 +1,6 @@
 import { api } from '../services/api';
 import { signInState } from '../services/signInState';
-import { useAllRows, useData, usePages } from './reading';
+import { askAhead, useAllRows, useData, usePages } from './reading';
 import { refresh } from './refresh';
 import { createRecord, patchRecord } from './writing';
 
@@ -18,6 +18,7 @@ export const recordsAt = (path, entity, events) => {
   return {
     entity,
     usePages: (params, options) => usePages(path, params, { events, ...options }),
+    askAhead: (params) => askAhead(path, params, { events }),
     useAll: (params, options) => useAllRows(path, params, { events, ...options }),
     useOne: (id, options) => useData(`${path}/${id}`, undefined, { events, enabled: Boolean(id), ...options }),
     useHistory: (id) => usePages(`${path}/${id}/history`, undefined, { events }),

@@ -4,7 +4,7 @@ import { can } from '../../../../common/rights.js';
 import Button from '../../components/Button';
 import Loaded from '../../components/Loaded';
 import Section from '../../components/Section';
-import { useMyCases, useStatusFilter } from '../../queries/cases';
+import { useMyOpenCases } from '../../queries/cases';
 import { useRights } from '../../services/signInState';
 import CaseRow from './CaseRow';
 import NoCases from './NoCases';
@@ -13,7 +13,7 @@ const SHOWN_AT_FIRST = 12;
 
 const CasesOnHome = () => {
   const mayRead = can(useRights(), caseEntity);
-  const query = useMyCases(useStatusFilter('open'), { enabled: mayRead });
+  const query = useMyOpenCases();
   const [showsAll, setShowsAll] = useState(false);
   if (!mayRead) return null;
 
