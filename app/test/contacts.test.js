@@ -45,7 +45,7 @@ test('the device registers for pushes, and a tap on one opens its subject', asyn
   const before = pushGateway.registrations.length;
   await openApp(org, org.admin);
   expect(pushGateway.registrations).toHaveLength(before + 1);
-  await act(() => pushGateway.fire({ text: 'Anna Keller asks for approval.', subject: { type: 'contactGrant' } }));
+  await act(async () => pushGateway.fire({ text: 'Anna Keller asks for approval.', subject: { type: 'contactGrant' } }));
   await press('Open');
   expect(await screen.findByText('No requests are waiting.')).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ let backListeners;
 // As Android does it: the newest listener is asked first, and the app is left if none takes the key.
 const pressBackKey = async () => {
   let isTaken;
-  await act(() => {
+  await act(async () => {
     isTaken = [...backListeners].reverse().some((listener) => listener());
   });
   return isTaken;
@@ -52,7 +52,7 @@ beforeEach(async () => {
   });
   visit = await prepareVisit(org);
   await openApp(org, visit.anna);
-  await act(() => navigationRef.navigate('TogetherPreview', { entryId: visit.entryId }));
+  await act(async () => navigationRef.navigate('TogetherPreview', { entryId: visit.entryId }));
   await press('Lock and hand over');
   await findPage('What happened?');
 });

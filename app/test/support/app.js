@@ -27,4 +27,4 @@ export const openApp = async ({ server }, { email, password }) => {
   await screen.findByText(/^Hello, /);
 };
 
-afterEach(() => act(() => signOut()));
+afterEach(() => act(async () => signOut()));
