@@ -70,11 +70,11 @@ const sideBySide = (screens, { width, height }) =>
     .composite(screens.map((screen, index) => ({ input: screen, left: GAP + index * (width + GAP), top: GAP })))
     .png({ palette: true });
 
+const browser = await launchBrowser();
 const demo = spawn(process.execPath, ['api/src/index.js', 'demo'], {
   env: { ...process.env, PORT: '0', DEMO_PASSWORD: PASSWORD },
   stdio: ['ignore', 'pipe', 'inherit'],
 });
-const browser = await launchBrowser();
 try {
   const [url] = String(await once(demo.stdout, 'data')).match(/http:\S+\d/);
   fs.mkdirSync(FOLDER, { recursive: true });
