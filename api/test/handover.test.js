@@ -167,6 +167,12 @@ describe('the hours report', () => {
     expect((await org.admin.get('/reports/hours?from=2026-03-01&to=2026-03-31')).goals).toEqual({ active: 1, reached: 0, dropped: 0 });
   });
 
+  test('is logged when it is read', async () => {
+    const reader = await org.addWorker({ rights: { 'admin.reports': 'read' } });
+    await rowsOfMarch(reader);
+    expect((await org.admin.get(`/admin/log?userId=${reader.id}`))[0]).toMatchObject({ action: 'read the hours report' });
+  });
+
   test('leaves hidden fields out, and refuses a period that ends before it starts', async () => {
     await record(anna, '2026-03-10T10:00+01:00', 45, { specialist: true });
     const reader = await org.addWorker({ rights: { 'admin.reports': 'read', 'case.clientName': 'none', 'timeRecord.specialist': 'none' } });

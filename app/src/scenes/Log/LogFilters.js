@@ -27,7 +27,9 @@ export const paramsOf = ({ to, ...others }) => ({ ...others, to: schemas.date.sa
 
 const LogFilters = ({ filters, onChange, spansCases, choosesCase }) => {
   const people = optionsOf(users.useAll().data ?? []);
-  const actions = optionsOf(spansCases ? { 'signed in': 'Signed in', ...caseActions } : caseActions);
+  const actions = optionsOf(
+    spansCases ? { 'signed in': 'Signed in', ...caseActions, 'read the hours report': 'Read the hours report' } : caseActions
+  );
   const filter = (key, label, Control, props) => (
     <View style={{ flexGrow: 1, flexBasis: 140 }}>
       <Labelled label={label}>
