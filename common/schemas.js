@@ -40,3 +40,5 @@ export const search = text(limits.name);
 
 /** The query of a list route: paging, and the given filters, all optional. */
 export const listQuery = (filters = {}) => z.object({ ...filters, limit: numeric(integer(1, limits.pageRows)), cursor: text(4000) }).partial();
+
+export const deleteQuery = z.object({ version: numeric(version) }).partial();

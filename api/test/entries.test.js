@@ -52,6 +52,15 @@ describe('a draft', () => {
     expect([status, error.current.text]).toEqual([409, 'From the phone.']);
   });
 
+  test('is not deleted at a stale version', async () => {
+    const { id } = await draft(anna);
+    await anna.patch(`/entries/${id}`, { version: 1, text: 'From the phone.' });
+    const { status, error } = await anna.send('DELETE', `/entries/${id}?version=1`);
+    expect([status, error.current.text]).toEqual([409, 'From the phone.']);
+    await anna.delete(`/entries/${id}?version=2`);
+    expect(await textsIn(anna)).toEqual([]);
+  });
+
   test('is kept while its author is off the case, and returns with the access', async () => {
     const { id } = await draft(anna);
     await org.admin.delete(`/cases/${caseId}/members/${anna.id}`);

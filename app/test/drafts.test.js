@@ -210,6 +210,14 @@ describe('a review report on two devices', () => {
     expect(await assessments()).toEqual(['final: Begun. From there.']);
   });
 
+  test('is not deleted with words that were not seen', async () => {
+    await anna.patch(`/reviews/${report.id}`, { version: 1, assessment: 'Begun. From there.' });
+    await expect(draft.discard()).rejects.toThrow('it was not deleted');
+    expect([values.assessment, await assessments()]).toEqual(['Begun. From there.', ['draft: Begun. From there.']]);
+    await draft.discard();
+    expect(await assessments()).toEqual([]);
+  });
+
   test.each([
     ['finished', () => anna.patch(`/reviews/${report.id}`, { version: 1, state: 'final' }), ['final: Begun.']],
     ['deleted', () => anna.delete(`/reviews/${report.id}`), []],

@@ -88,22 +88,23 @@ export const createStore = (policy) => {
     return (await findRepeated(viewer, values.id)) ?? reader.presentWritten(viewer, await save(withMergedKeys(values)));
   };
 
+  const lockAtVersion = async (viewer, id, version) => {
+    const row = await reader.find(viewer, id, { lock: true });
+    if (version === undefined || row.version === version) return row;
+    throw conflict('stale_version', `This ${entity.label.toLowerCase()} was changed since you opened it.`, { current: reader.present(viewer, row) });
+  };
+
   /** A PATCH: validates, checks field rights and the version. `save(row, values)` applies the entity's rules and gives the row. */
   const patch = async (viewer, id, body, save = (row, values) => update(viewer, row, values)) => {
     const { version, ...values } = parseWritable(viewer, entity.patchSchema, body);
-    const row = await reader.find(viewer, id, { lock: true });
-    if (row.version !== version) {
-      throw conflict('stale_version', `This ${entity.label.toLowerCase()} was changed since you opened it.`, {
-        current: reader.present(viewer, row),
-      });
-    }
+    const row = await lockAtVersion(viewer, id, version);
     return reader.presentWritten(viewer, await save(row, withMergedKeys(values, row)));
   };
 
-  /** A DELETE: checks the right to remove. `discard(row)` applies the entity's rules. */
-  const destroy = async (viewer, id, discard = (row) => remove(viewer, row)) => {
+  /** A DELETE: checks the right to remove, and the version if one is given. `discard(row)` applies the entity's rules. */
+  const destroy = async (viewer, { id, version }, discard = (row) => remove(viewer, row)) => {
     requireRemovable(viewer, entity);
-    await discard(await reader.find(viewer, id, { lock: true }));
+    await discard(await lockAtVersion(viewer, id, version));
     return null;
   };
 

@@ -40,7 +40,5 @@ export default [
     actions.patch(viewer, params.id, body, (row, values) => changeAction(viewer, row, values))
   ),
 
-  route.delete('/actions/:id', { right: actionEntity }, ({ viewer, params }) =>
-    actions.destroy(viewer, params.id, (row) => deleteAction(viewer, row))
-  ),
+  route.delete('/actions/:id', { right: actionEntity }, ({ viewer, params }) => actions.destroy(viewer, params, (row) => deleteAction(viewer, row))),
 ];

@@ -78,5 +78,7 @@ export default [
     entries.patch(viewer, params.id, body, (row, values) => changeEntry(viewer, row, values))
   ),
 
-  route.delete('/entries/:id', { right: entryEntity }, ({ viewer, params }) => entries.destroy(viewer, params.id, (row) => deleteDraft(viewer, row))),
+  route.delete('/entries/:id', { right: entryEntity, query: schemas.deleteQuery }, ({ viewer, params, query }) =>
+    entries.destroy(viewer, { ...query, ...params }, (row) => deleteDraft(viewer, row))
+  ),
 ];

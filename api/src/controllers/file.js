@@ -49,7 +49,7 @@ export default [
   route.post('/files', { right: 'file.storagePath', transaction: false }, (call) => withUpload(call, (upload) => uploadFile(call.viewer, upload))),
 
   route.delete('/files/:id', { right: fileEntity, transaction: false }, async ({ viewer, params }) => {
-    await inTransaction(() => files.destroy(viewer, params.id, (file) => deleteFile(viewer, file)));
+    await inTransaction(() => files.destroy(viewer, params, (file) => deleteFile(viewer, file)));
     await deleteDiscardedFiles();
   }),
 ];

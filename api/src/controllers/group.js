@@ -39,7 +39,7 @@ export default [
   ),
 
   route.delete('/groups/:id', { right: 'admin.cases' }, ({ viewer, params }) =>
-    groups.destroy(viewer, params.id, async (row) => {
+    groups.destroy(viewer, params, async (row) => {
       await saveGroupLists(viewer, row, { memberUserIds: [], caseIds: [] });
       await groups.remove(viewer, row).catch(explainIfInUse);
     })

@@ -14,7 +14,7 @@ export default [
 
   route.patch('/procedures/:id', { right: 'admin.settings' }, ({ viewer, params, body }) => procedures.patch(viewer, params.id, body)),
 
-  route.delete('/procedures/:id', { right: 'admin.settings' }, ({ viewer, params }) => procedures.destroy(viewer, params.id)),
+  route.delete('/procedures/:id', { right: 'admin.settings' }, ({ viewer, params }) => procedures.destroy(viewer, params)),
 
   route.get('/case-fields', { right: null }, readCaseForm),
 

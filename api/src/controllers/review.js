@@ -46,7 +46,7 @@ export default [
     reviews.patch(viewer, params.id, body, (row, values) => changeReview(viewer, row, values))
   ),
 
-  route.delete('/reviews/:id', { right: reviewEntity }, ({ viewer, params }) =>
-    reviews.destroy(viewer, params.id, (row) => deleteReview(viewer, row))
+  route.delete('/reviews/:id', { right: reviewEntity, query: schemas.deleteQuery }, ({ viewer, params, query }) =>
+    reviews.destroy(viewer, { ...query, ...params }, (row) => deleteReview(viewer, row))
   ),
 ];

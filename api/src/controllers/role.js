@@ -17,5 +17,5 @@ export default [
     roles.patch(viewer, params.id, body, (row, values) => changeRole(viewer, row, values))
   ),
 
-  route.delete('/roles/:id', { right: 'admin.roles' }, ({ viewer, params }) => roles.destroy(viewer, params.id, (row) => deleteRole(viewer, row))),
+  route.delete('/roles/:id', { right: 'admin.roles' }, ({ viewer, params }) => roles.destroy(viewer, params, (row) => deleteRole(viewer, row))),
 ];

@@ -49,7 +49,7 @@ export default [
   ),
 
   route.delete('/time-records/:id', { right: timeRecordEntity }, ({ viewer, params }) =>
-    timeRecords.destroy(viewer, params.id, (row) => deleteTimeRecord(viewer, row))
+    timeRecords.destroy(viewer, params, (row) => deleteTimeRecord(viewer, row))
   ),
 
   route.post('/time-records/submit', { right: timeRecordEntity, body: z.strictObject({ ids: schemas.ids.min(1) }) }, ({ viewer, body }) =>

@@ -79,11 +79,11 @@ export const releaseBooking = async (viewer, id) => {
   requireRemovable(viewer, bookingEntity);
   const { userId, appointmentId } = await bookings.find(viewer, id);
   refuseUnlessOwnBooking(viewer, { userId });
-  if (!appointmentId) return bookings.destroy(viewer, id);
+  if (!appointmentId) return bookings.destroy(viewer, { id });
 
   requireWritable(viewer, appointmentEntity, { resourceId: null });
   const appointment = await sql`SELECT * FROM appointments WHERE id = ${appointmentId} FOR NO KEY UPDATE`.first();
-  await bookings.destroy(viewer, id);
+  await bookings.destroy(viewer, { id });
   await appointments.update(viewer, appointment, { resourceId: null });
   return null;
 };

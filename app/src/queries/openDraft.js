@@ -23,7 +23,6 @@ const withoutEmpty = (values) => Object.fromEntries(Object.entries(values).filte
 const blankValues = Object.fromEntries(editedKeys.map((key) => [key, fields[key].default ?? null]));
 
 const answerOf = (record) => pick(record, [...answerKeys, 'answeredAt']);
-const unlessGone = (error) => (error.status === 404 ? null : Promise.reject(error));
 
 export const firstValuesOf = (start) => ({ ...blankValues, ...pick(start, editedKeys) });
 
@@ -193,13 +192,16 @@ export const openDraft = (start, { read, adopt }) => {
   const discard = () =>
     inTurn(async () => {
       const { id, stored } = state.get();
-      const current = stored && (await api.get(`/entries/${id}`).catch(unlessGone));
-      if (current && current.version !== stored.version) {
-        update({ notice: 'changed' });
-        takeIn(current);
-        return false;
+      try {
+        if (mayExist) await entries.remove(id, stored?.version ?? 1);
+      } catch (error) {
+        if (error.current) {
+          update({ notice: 'changed' });
+          takeIn(error.current);
+          return false;
+        }
+        if (error.status !== 404) throw error;
       }
-      if (mayExist) await entries.remove(id).catch(unlessGone);
       mayExist = false;
       adopt(blankValues);
       update({ stored: null, base: blankValues });

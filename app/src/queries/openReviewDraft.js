@@ -94,7 +94,15 @@ export const openReviewDraft = (start, { read, adopt }) => {
       }),
     discard: () =>
       inTurn(async () => {
-        if (stored) await reviews.remove(id);
+        try {
+          if (stored) await reviews.remove(id, stored.version);
+        } catch (error) {
+          if (error.current?.state === 'draft') {
+            takeIn(error.current, base);
+            throw new Error('This draft has just been changed on another device, so it was not deleted. Please read it first.');
+          }
+          if (error.status !== 404) throw error;
+        }
         stored = null;
         base = pick(read(), writableKeys);
       }),

@@ -24,7 +24,8 @@ export const recordsAt = (path, entity, events) => {
     useHistory: (id) => usePages(`${path}/${id}/history`, undefined, { events }),
     create: (values) => written(createRecord(entity, path, values)),
     patch: (base, changes) => written(patchRecord(entity, `${path}/${base.id}`, base, changes)),
-    remove: (id) => written(api.delete(`${path}/${id}`)),
+    /** With `version`, a draft that has changed since is kept, and the error has it as `current`. */
+    remove: (id, version) => written(api.delete(`${path}/${id}`, undefined, { params: { version } })),
     /** An action route, such as `/appointments/:id/confirm`. */
     act: (id, action, body) => written(api.post(`${path}/${id}/${action}`, body)),
     /** Wraps any other call that changes these records. */

@@ -14,7 +14,8 @@ export const useVisit = () => useData('/together', undefined, { staleTime: Infin
 /** For a draft that was started for a visit in which nothing was written. Another device may have written in it meanwhile. */
 export const dropEmptyDraft = async (entryId, token) => {
   const draft = await api.get(`/entries/${entryId}`, undefined, { token }).catch(() => null);
-  if (draft && !isWorthKeeping(draft)) await api.delete(`/entries/${entryId}`, undefined, { token }).catch(() => {});
+  if (draft && !isWorthKeeping(draft))
+    await api.delete(`/entries/${entryId}`, undefined, { token, params: { version: draft.version } }).catch(() => {});
 };
 
 /** Hands the device over for `purpose.choice`. With `isNewDraft` the draft is made first, and dropped again if the device stays. */
