@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
-import https from 'node:https';
+import http2 from 'node:http2';
 import { buffer } from 'node:stream/consumers';
 import which from 'which';
 import WebSocket from 'ws';
@@ -27,10 +27,16 @@ const { newFolder, start } = useInstallations();
   let plainSocket;
   let tls;
 
+  // Over HTTP/2, as browsers and phones call it.
   const call = async (method, path, { body, headers, localAddress } = {}) => {
-    const options = { ...tls, method, localAddress, agent: false, headers: { authorization: `Bearer ${worker.token}`, ...headers } };
-    const [response] = await once(https.request(`https://127.0.0.1:${port}/api${path}`, options).end(body), 'response');
-    return { status: response.statusCode, bytes: await buffer(response) };
+    const session = http2.connect(`https://127.0.0.1:${port}`, { ...tls, localAddress }).on('error', () => {});
+    try {
+      const stream = session.request({ ':method': method, ':path': `/api${path}`, authorization: `Bearer ${worker.token}`, ...headers });
+      const [answer] = await once(stream.end(body), 'response');
+      return { status: answer[':status'], bytes: await buffer(stream) };
+    } finally {
+      session.destroy();
+    }
   };
 
   beforeAll(async () => {
