@@ -50,6 +50,13 @@ describe('the handover book', () => {
     expect((await ben.get(`/handover?groupId=${north.id}`)).map(({ kind }) => kind).sort()).toEqual(['appointment', 'entry', 'notice']);
   });
 
+  test('shows an appointment once, however long it takes to post it in all its places', async () => {
+    await org.server.setClock(null, { stepMs: 1 });
+    const { id } = await plan(anna, { caseIds: [mila.id], groupId: north.id, participantUserIds: [anna.id, ben.id] });
+    await org.server.setClock(null);
+    expect(await idsIn(ben)).toEqual([id]);
+  });
+
   test("a group's book shows only the cases that the reader is on", async () => {
     const jonas = await org.addCase([anna], { groupIds: [north.id] });
     const elsewhere = await org.addCase([anna, ben]);

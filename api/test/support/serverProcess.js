@@ -23,9 +23,10 @@ const requests = {
     Object.fromEntries(
       (await routeTable()).map((route) => [nameOf(route), { query: keysOf(route.options.query), body: keysOf(route.options.body) }])
     ),
-  setClock: (instant) => {
-    const offset = instant === null ? 0 : instant - realNow();
-    Date.now = () => realNow() + offset;
+  // With `stepMs`, no two readings of the clock agree.
+  setClock: (instant, { stepMs = 0 } = {}) => {
+    let offset = instant === null ? 0 : instant - realNow();
+    Date.now = () => realNow() + (offset += stepMs);
   },
   seedDemo: async () => {
     const { people, password, cases, groups } = await (await import('../../src/demo/seedDemo.js')).seedDemo(url);

@@ -20,7 +20,9 @@ const posting = (items) => sql`
 
 /** Puts a record at the top of the books of its places (`caseIds`, `groupId`, `userIds`), unread for all but the viewer. */
 export const postItem = async (viewer, kind, id, places) => {
-  for (const placeId of idsOf(places)) await withCommit(posting, { id, placeId, kind, at: Date.now(), byUserId: viewer?.id });
+  // One time for all places: that is how a book joins their rows into one item.
+  const at = Date.now();
+  for (const placeId of idsOf(places)) await withCommit(posting, { id, placeId, kind, at, byUserId: viewer?.id });
   await announceTo(id, kind, places);
 };
 
