@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { pick, rowOf } from './support/cases.js';
-import { button, expect, input, screenOf, test } from './support/fixtures.js';
+import { accessibilityProblems, button, expect, input, screenOf, test } from './support/fixtures.js';
 
 test("a new group offers to put its staff on its cases, and says what a leaver's drafts come to", async ({ org, device }) => {
   const tag = randomUUID().slice(0, 6);
@@ -38,6 +38,8 @@ test('closing a case counts its drafts and makes it read-only until it is reopen
 
   await button(page, 'Close case').click();
   await expect(page.getByRole('dialog')).toContainText('This affects 1 unfinished draft.');
+  // The button that asked is busy until the answer, and must stay readable.
+  expect(await accessibilityProblems(page)).toEqual([]);
   await button(page.getByRole('dialog'), 'Close case').click();
   await expect(edit).toBeHidden();
 

@@ -28,6 +28,7 @@ const kinds = {
  */
 const Button = ({ label, icon, iconOnly, kind = 'filled', onPress, disabled, saves, busy, grow, small, ...props }) => {
   const [run, isRunning] = useAction(onPress);
+  const isBusy = busy || isRunning;
   const isDisabled = (useIsOffline() && saves) || disabled;
   const { fill, ink, edge } = kinds[kind];
   return (
@@ -41,13 +42,14 @@ const Button = ({ label, icon, iconOnly, kind = 'filled', onPress, disabled, sav
       aria-label={iconOnly ? label : undefined}
       {...props}
     >
-      {(busy || isRunning) && icon ? <ActivityIndicator size={18} color={colors[ink]} aria-hidden /> : null}
-      {icon && !busy && !isRunning ? <Icon path={icon} color={ink} size={iconOnly ? 22 : 18} /> : null}
+      {isBusy && icon ? <ActivityIndicator size={18} color={colors[ink]} aria-hidden /> : null}
+      {icon && !isBusy ? <Icon path={icon} color={ink} size={iconOnly ? 22 : 18} /> : null}
       {iconOnly ? null : (
-        <Text bold variant={small ? 'small' : 'body'} color={ink} style={{ textAlign: 'center', opacity: busy || isRunning ? 0.7 : 1 }}>
+        <Text bold variant={small ? 'small' : 'body'} color={ink} style={{ textAlign: 'center' }}>
           {label}
         </Text>
       )}
+      {isBusy && !icon ? <BusyBar $ink={ink} /> : null}
     </Shape>
   );
 };
@@ -66,6 +68,16 @@ const Shape = styled(Touchable)`
   opacity: ${({ disabled }) => (disabled ? 0.45 : 1)};
   ${({ $edge }) => $edge && `border: 1px solid ${colors[$edge]};`}
   ${({ $grow }) => $grow && 'flex: 1;'}
+`;
+
+// A spinner would move the label, and fading it would cost its contrast.
+const BusyBar = styled.View`
+  position: absolute;
+  left: 35%;
+  right: 35%;
+  bottom: 4px;
+  height: 2px;
+  background-color: ${({ $ink }) => colors[$ink]};
 `;
 
 export default Button;
